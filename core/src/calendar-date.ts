@@ -1,0 +1,35 @@
+/**
+ * A day on the calendar as `YYYY-MM-DD`. It is never an instant, so no time zone can move it,
+ * and two of them compare as strings.
+ */
+export type CalendarDate = string;
+
+/** Both ends are included. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+const DAY_MS = 86_400_000;
+
+// ECMAScript reads a date without a time as UTC, where every day has the same length.
+export function addDays(date: CalendarDate, days: number): CalendarDate {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: CalendarDate): number {
+  return new Date(date).getUTCDay();
+}
+
+export function yearOf(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function wholeYear(year: number): DateRange {
+  return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
+}
+
+export function rangesOverlap(a: DateRange, b: DateRange): boolean {
+  return a.startDate <= b.endDate && b.startDate <= a.endDate;
+}

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { countryCodes } from '../countries';
+import { readTimeZone } from '../zoned-time';
+import {
+  calendarDate,
+  email,
+  newPassword,
+  oneTimeCode,
+  requiredLine,
+  yearInAddress,
+} from './fields';
+import { pageQuery } from './lists';
+import { fullName } from './people';
+
+const timeZone = requiredLine('Time zone')
+  .refine((typed) => readTimeZone(typed) !== undefined, 'Choose a time zone such as Europe/London')
+  .overwrite((typed) => readTimeZone(typed) ?? typed);
+
+const countryRule = 'Choose a country such as GB';
+const country = z.string(countryRule).trim().toUpperCase().pipe(z.enum(countryCodes, countryRule));
+
+const weekdayRule = 'Weekend days are numbers from 0 (Sunday) to 6';
+const weekendDays = z
+  .array(z.literal([0, 1, 2, 3, 4, 5, 6], weekdayRule), weekdayRule)
+  .overwrite((days) => [...new Set(days)])
+  .max(6, 'At least one day of the week must be a working day');
+
+export const organisation = z.object({
+  id: z.string(),
+  name: z.string(),
+  weekendDays: z.array(z.number()),
+  timeZone: z.string(),
+  country: z.enum(countryCodes),
+  createdAt: z.string(),
+  today: z.string(),
+});
+export type Organisation = z.infer<typeof organisation>;
+
+const name = requiredLine('Organisation name');
+
+export const newOrganisation = z.strictObject({
+  setupCode: oneTimeCode('Set-up code'),
+  name,
+  timeZone,
+  country,
+  admin: z.strictObject({ fullName, email, password: newPassword }),
+});
+export type NewOrganisation = z.infer<typeof newOrganisation>;
+
+export const organisationSettings = z.strictObject({ name, timeZone, country, weekendDays });
+export const organisationChanges = organisationSettings.partial();
+export type OrganisationChanges = z.infer<typeof organisationChanges>;
+
+export const holiday = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  date: z.string(),
+  name: z.string(),
+});
+export type Holiday = z.infer<typeof holiday>;
+
+export const newHoliday = z.strictObject({
+  date: calendarDate('Date').refine(
+    (date) => yearInAddress.safeParse(date.slice(0, 4)).success,
+    'The year of this date is out of range',
+  ),
+  name: requiredLine('Name'),
+});
+export type NewHoliday = z.infer<typeof newHoliday>;
+
+export const holidaysQuery = pageQuery.extend({ year: yearInAddress.optional() });
