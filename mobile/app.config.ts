@@ -7,7 +7,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { output: 'single' },
+  web: { output: 'single', lang: 'en-GB', themeColor: '#0a1c63' },
   experiments: { baseUrl: '/app' },
 };
 

@@ -1,0 +1,27 @@
+import { build } from 'esbuild';
+
+import packageJson from '../../package.json' with { type: 'json' };
+import { Failure } from '../lib/failure';
+import { root, serverBundle } from '../lib/paths';
+import type { BuildPart } from './freshness';
+
+export const server: BuildPart = {
+  output: 'dist/server',
+  inputs: ['server/src/**', 'core/src/**', 'package*.json', 'scripts/build/server.ts'],
+  async make() {
+    console.error('Building the server');
+    await build({
+      absWorkingDir: root,
+      entryPoints: ['server/src/cli.ts'],
+      outfile: serverBundle,
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20.19',
+      // What the package installs stays outside; core is a workspace, so it goes in.
+      external: Object.keys(packageJson.dependencies),
+    }).catch((cause) => {
+      throw new Failure('The server could not be built', { cause });
+    });
+  },
+};

@@ -1,0 +1,22 @@
+import { exportApp } from '../lib/expo';
+import { webDir } from '../lib/paths';
+import { compressFolder } from './compress';
+import type { BuildPart } from './freshness';
+
+export const web: BuildPart = {
+  output: 'dist/web',
+  inputs: [
+    'mobile/**',
+    '!mobile/{android,ios,dist}/**',
+    'core/src/**',
+    'package-lock.json',
+    'scripts/build/**',
+    'scripts/lib/expo.ts',
+  ],
+  async make() {
+    console.error('Building the web app');
+    await exportApp(['web'], webDir);
+    // A step that adds or rewrites files goes here: compression must come last.
+    await compressFolder(webDir);
+  },
+};
