@@ -1,0 +1,8 @@
+export { expect } from '@playwright/test';
+
+export { connect, Refusal } from '../../scripts/lib/api';
+export { decide, type Member } from '../../scripts/lib/organisation';
+export { expectAccessible } from './axe';
+export { test } from './fixtures';
+export type { TestOrg } from './organisation';
+export { signIn } from './sign-in';
