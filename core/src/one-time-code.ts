@@ -7,7 +7,7 @@ export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export function readCode(typed: string): string {
   return searchForm(typed)
     .toUpperCase()
-    .replace(/[\s\u2010-\u2015\u2212-]/g, '')
+    .replace(/[\s\p{Cf}\u2010-\u2015\u2212-]/gu, '')
     .replace(/O/g, '0')
     .replace(/[IL]/g, '1');
 }

@@ -4,6 +4,8 @@ export const MAX_LABEL_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 500;
 
 const controls = /(?![\t\n])\p{Cc}/gu;
+// Word processors paste a soft line break as a vertical tab.
+const lineBreaks = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 // Direction marks, the zero-width space, the soft hyphen and the byte order mark arrive with pastes.
 const pasteDebris = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 // Beside spaces and format marks, Hangul fillers and the empty Braille cell draw nothing.
@@ -37,15 +39,23 @@ export function cleanLine(typed: string): string {
 
 /** Cleans free text, such as a reason, and keeps its line breaks. */
 export function cleanNote(typed: string): string {
-  const note = typed.replace(/\r\n?/g, '\n').replace(controls, '').trim();
+  const note = typed.replace(lineBreaks, '\n').replace(controls, '').trim();
   return looksEmpty(note) ? '' : note;
 }
 
+// A stroke is no combining mark, and sigma has a form of its own at the end of a word.
+const plainLetters: Record<string, string> = { đ: 'd', ł: 'l', ø: 'o', ς: 'σ' };
+
 /** The form in which searches compare text: no letter case, accents or keyboard width. */
 export function searchForm(text: string): string {
-  return asciiDigits(cleanLine(text))
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\u2018\u2019]/g, "'")
-    .toLowerCase();
+  return (
+    asciiDigits(cleanLine(text))
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[\u2018\u2019]/g, "'")
+      // By way of capitals, so that ß meets ss and ı meets i.
+      .toUpperCase()
+      .toLowerCase()
+      .replace(/[đłøς]/g, (letter) => plainLetters[letter] ?? letter)
+  );
 }

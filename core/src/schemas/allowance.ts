@@ -12,7 +12,7 @@ export const allowanceDays = z
 /** Days as people type them: "12,5", "12½" and "١٢٫٥" are all 12.5. */
 export const typedAllowanceDays = z
   .string()
-  .overwrite((typed) => searchForm(typed.replace(/ ?½/, '.5')).replace(/[,\u066b\u060c]/, '.'))
+  .overwrite((typed) => searchForm(typed.replace(/\s?½/, '.5')).replace(/[,\u066b\u060c]/, '.'))
   // Three decimals could be a thousands group, so "1,000" is refused rather than read as 1.
   .regex(/^(\d+\.?|\d*\.\d{1,2})$/, daysRule)
   .transform(Number)
