@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+
+import { calendarDate, email, newPassword, requiredNote } from './fields';
+import { fullName } from './people';
+
+const messagesOf = (schema, typed) =>
+  schema.safeParse(typed).error?.issues.map(({ message }) => message);
+
+test('a name is cleaned first, and then may have 100 characters of any kind', () => {
+  expect(fullName.parse(` ${'e\u0301'.repeat(100)} `)).toBe('é'.repeat(100));
+  expect(fullName.parse('😀'.repeat(100))).toBe('😀'.repeat(100));
+});
+
+test.each([
+  [undefined, 'Name is required'],
+  ['  ', 'Name is required'],
+  ['\u200b\u2060', 'Name is required'],
+  [7, 'Name must be text'],
+  ['Kim\ud83d', 'Name contains a broken character'],
+  ['k'.repeat(101), 'Name can have at most 100 characters'],
+])('the name %j is refused with its cause', (typed, message) => {
+  expect(messagesOf(fullName, typed)).toEqual([message]);
+});
+
+test('a reason holds 1 to 500 characters, and a Windows line break is one', () => {
+  const reason = requiredNote('Reason');
+  expect(reason.parse(`a\r\n${'😀'.repeat(498)}`)).toBe(`a\n${'😀'.repeat(498)}`);
+  expect(messagesOf(reason, 'a'.repeat(501))).toEqual(['Reason can have at most 500 characters']);
+  expect(messagesOf(reason, ' \n')).toEqual(['Reason is required']);
+});
+
+test.each([' Kim@Example.ORG ', 'ｋｉｍ＠ｅｘａｍｐｌｅ．ｏｒｇ', '\u202akim@example.org\u202c'])(
+  'the e-mail %j is the plain address',
+  (typed) => {
+    expect(email.parse(typed)).toBe('kim@example.org');
+  },
+);
+
+test.each(['kim', 'kim@example', 'kim lee@example.org', 'a@example.org, b@example.org'])(
+  '"%s" is no e-mail',
+  (typed) => {
+    expect(messagesOf(email, typed)).toEqual(['Enter an e-mail like name@example.org']);
+  },
+);
+
+test('a password keeps its spaces, and is the same however its accents were composed', () => {
+  expect(newPassword.parse(' cafe\u0301 noir ')).toBe(' café noir ');
+  expect(messagesOf(newPassword, '😀'.repeat(7))).toEqual(['Password needs at least 8 characters']);
+  expect(messagesOf(newPassword, 'a'.repeat(129))).toEqual([
+    'Password can have at most 128 characters',
+  ]);
+});
+
+test.each(['2027-02-29', '2027-04-31', '2027-3-8', '08/03/2027', '2027-03-08T00:00:00Z'])(
+  '%s is no calendar date',
+  (typed) => {
+    expect(messagesOf(calendarDate('Start date'), typed)).toEqual([
+      'Start date is not a real date',
+    ]);
+  },
+);
