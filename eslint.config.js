@@ -3,8 +3,16 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 export default defineConfig([
-  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'mobile/android', 'mobile/ios']),
-  { files: ['**/*.{ts,tsx}'], ignores: ['mobile/**'], extends: [typescript.configs.strict] },
+  globalIgnores([
+    '**/dist',
+    '**/.cache',
+    '**/.expo',
+    'mobile/android',
+    'mobile/ios',
+    'test-results',
+    'playwright-report',
+  ]),
+  { files: ['**/*.{js,ts,tsx}'], ignores: ['mobile/**'], extends: [typescript.configs.strict] },
   {
     files: ['mobile/**/*.{js,ts,tsx}'],
     extends: [expo],

@@ -7,7 +7,11 @@ type Command = (args: string[]) => Promise<void>;
 const commands: Record<string, () => Promise<Command>> = {
   bench: async () => (await import('./commands/bench')).bench,
   build: async () => (await import('./commands/build')).build,
+  demo: async () => (await import('./commands/demo')).demo,
+  icons: async () => (await import('./commands/icons')).icons,
+  phone: async () => (await import('./commands/phone')).phone,
   start: async () => (await import('./commands/start')).start,
+  test: async () => (await import('./commands/test')).test,
 };
 
 export async function main([name = '', ...args]: string[]): Promise<void> {

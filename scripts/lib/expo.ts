@@ -17,6 +17,8 @@ export async function exportApp(platforms: string[], outputDir: string, flags: s
     ...process.env,
     ...offlineExpo,
     NODE_ENV: 'production',
+    // Else Expo may broadcast on the local network to learn this machine's address.
+    EXPO_UNSTABLE_HEADLESS: '1',
     EXPO_NO_DOTENV: '1',
     EXPO_PUBLIC_SERVER_URL: undefined,
     // Metro keeps its cache in the temporary folder.

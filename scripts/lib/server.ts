@@ -14,6 +14,24 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+/** Starts `serve`, and gives its address once it listens. `onOutput` gets all that it prints. */
+export async function serve(
+  cli: string,
+  env: NodeJS.ProcessEnv,
+  onOutput?: (text: string) => void,
+) {
+  const child = spawnNode([cli, 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout?.setEncoding('utf8').on('data', (text: string) => {
+      onOutput?.(text);
+      const address = /http:\/\/\S+:\d+/.exec(text);
+      if (address) resolve(address[0]);
+    });
+    child.once('exit', () => reject(new Failure('The server did not start')));
+  });
+  return { child, url };
+}
+
 /** Starts the built server on a free loopback port, with SQLite in `dataDir` whatever the shell says. */
 export async function startServer(
   dataDir: string,
@@ -28,15 +46,8 @@ export async function startServer(
     TRUST_PROXY: undefined,
     ...settings,
   };
-  const child = spawnNode([cli, 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const { child, url } = await serve(cli, env);
   const ended = once(child, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
-    child.stdout?.on('data', (output) => {
-      const address = /http:\/\/\S+:\d+/.exec(String(output));
-      if (address) resolve(address[0]);
-    });
-    child.once('exit', () => reject(new Failure('The server did not start')));
-  });
 
   return {
     url,

@@ -1,0 +1,21 @@
+import { readTimeZone } from '@employee-leave/core/zoned-time';
+
+import { createOrganisation, type Member } from '../lib/organisation';
+import type { RunningServer } from '../lib/server';
+import { addGuardDuty } from './guard-duty';
+import { addLeave } from './leave';
+import { addStaff } from './staff';
+
+/** Fills a server through its HTTP API. Gives an employee, their superior and the admin. */
+export async function createSample(server: RunningServer): Promise<Member[]> {
+  const timeZone = readTimeZone(Intl.DateTimeFormat().resolvedOptions().timeZone ?? '') ?? 'UTC';
+  const org = await createOrganisation(
+    server,
+    { name: 'Harbour Security', timeZone, country: 'GB' },
+    { fullName: 'Amara Okafor', email: 'amara@example.org' },
+  );
+  const staff = await addStaff(org);
+  await addLeave(org, staff);
+  await addGuardDuty(org, staff);
+  return [staff.emil, staff.sofia, org.admin];
+}
