@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 
+declare const __filename: string;
+
 // Expo compiles this file, but not what it imports.
 const { colors }: typeof import('./constants/theme') = requireTypeScript(
   './constants/theme',
