@@ -3,8 +3,8 @@ import { networkInterfaces } from 'node:os';
 import { expoCli, offlineExpo } from '../lib/expo';
 import { Failure } from '../lib/failure';
 import { lanAddress } from '../lib/lan-address';
-import { mobileDir, serverBundle } from '../lib/paths';
-import { runNode, succeeded } from '../lib/processes';
+import { mobileDir } from '../lib/paths';
+import { runNode } from '../lib/processes';
 import { serve } from '../lib/server';
 import { build } from './build';
 
@@ -18,9 +18,7 @@ export async function phone(expoArgs: string[]): Promise<void> {
   }
 
   await build();
-  const server = await serve(serverBundle, { ...process.env, HOST: listenOn }, (text) =>
-    process.stdout.write(text),
-  );
+  const server = await serve({ HOST: listenOn });
   const address = new URL(server.url);
   address.hostname = host;
   console.log(`The app will use ${address.origin}`);
@@ -35,7 +33,7 @@ export async function phone(expoArgs: string[]): Promise<void> {
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
     },
   });
-  await Promise.race([metro, succeeded(server.child)]);
+  await Promise.race([metro, server.ended]);
   // Metro takes Ctrl-C as a key press and ends alone. Exiting ends the other of the two.
   process.exit(0);
 }

@@ -1,8 +1,8 @@
-import { serverBundle } from '../lib/paths';
-import { runNode } from '../lib/processes';
+import { serve } from '../lib/server';
 import { build } from './build';
 
 export async function start(): Promise<void> {
   await build();
-  await runNode([serverBundle, 'serve']);
+  const server = await serve();
+  await server.ended;
 }

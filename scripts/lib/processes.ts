@@ -1,7 +1,6 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { basename } from 'node:path';
 
 import { Failure } from './failure';
 import { root } from './paths';
@@ -20,28 +19,32 @@ export function spawnNode(args: string[], options: SpawnOptions = {}): ChildProc
 }
 
 export async function succeeded(child: ChildProcess): Promise<void> {
-  const [code, signal] = await once(child, 'close');
+  const [code, signal] = await once(child, 'exit');
   if (code === 0) return;
-  throw new Failure(`${basename(child.spawnargs[1] ?? '')} ended with ${signal ?? `code ${code}`}`);
+  throw new Failure(`Stopped with ${signal ?? `exit code ${code}`}`);
 }
 
 export function runNode(args: string[], options?: SpawnOptions): Promise<void> {
   return succeeded(spawnNode(args, options));
 }
 
-function endChildren() {
-  for (const child of children) child.kill();
+/** Asks a child to end, by hanging up on one that has a channel. Gives its exit code. */
+export async function end(child: ChildProcess): Promise<number | null> {
+  if (!children.delete(child)) return child.exitCode;
+  if (child.connected) child.disconnect();
+  else child.kill();
+  return (await once(child, 'exit'))[0];
 }
+
+const endChildren = () => Promise.all([...children].map(end));
 
 process.once('exit', endChildren);
 
 async function stop() {
   if (stopping) return;
   stopping = true;
-  const ended = [...children].map((child) => once(child, 'exit'));
-  endChildren();
-  const results = await Promise.all(ended);
-  process.exit(results.length > 0 && results.every(([code]) => code === 0) ? 0 : 1);
+  const codes = await endChildren();
+  process.exit(codes.length > 0 && codes.every((code) => code === 0) ? 0 : 1);
 }
 
 /** On Ctrl-C or SIGTERM, ends what was started and waits for it. */

@@ -1,10 +1,9 @@
-import { execFile } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile, type ChildProcess } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { Failure } from './failure';
 import { serverBundle } from './paths';
-import { spawnNode } from './processes';
+import { end, spawnNode, succeeded } from './processes';
 
 export interface RunningServer {
   /** The origin, such as `http://127.0.0.1:41234`. */
@@ -14,22 +13,30 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** Starts `serve`, and gives its address once it listens. `onOutput` gets all that it prints. */
-export async function serve(
-  cli: string,
-  env: NodeJS.ProcessEnv,
-  onOutput?: (text: string) => void,
-) {
-  const child = spawnNode([cli, 'serve'], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-  const url = await new Promise<string>((resolve, reject) => {
-    child.stdout?.setEncoding('utf8').on('data', (text: string) => {
-      onOutput?.(text);
-      const address = /http:\/\/\S+:\d+/.exec(text);
+const stopWithParent = new URL('./stop-with-parent.js', import.meta.url).href;
+
+function spawnServer(cli: string, env: NodeJS.ProcessEnv) {
+  return spawnNode([`--import=${stopWithParent}`, cli, 'serve'], {
+    env,
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+  });
+}
+
+function addressOf(server: ChildProcess): Promise<string> {
+  return new Promise((resolve, reject) => {
+    server.stdout?.on('data', (output) => {
+      const address = /http:\/\/\S+:\d+/.exec(String(output));
       if (address) resolve(address[0]);
     });
-    child.once('exit', () => reject(new Failure('The server did not start')));
+    server.once('exit', () => reject(new Failure('The server did not start')));
   });
-  return { child, url };
+}
+
+/** Serves with the user's own settings and data, and shows what the server prints. */
+export async function serve(settings: NodeJS.ProcessEnv = {}) {
+  const child = spawnServer(serverBundle, { ...process.env, ...settings });
+  child.stdout?.pipe(process.stdout);
+  return { url: await addressOf(child), ended: succeeded(child) };
 }
 
 /** Starts the built server on a free loopback port, with SQLite in `dataDir` whatever the shell says. */
@@ -46,18 +53,16 @@ export async function startServer(
     TRUST_PROXY: undefined,
     ...settings,
   };
-  const { child, url } = await serve(cli, env);
-  const ended = once(child, 'exit');
+  const child = spawnServer(cli, env);
 
   return {
-    url,
+    url: await addressOf(child),
     async command(...args) {
       const { stdout } = await promisify(execFile)(process.execPath, [cli, ...args], { env });
       return stdout.trim();
     },
     async stop() {
-      child.kill();
-      await ended;
+      await end(child);
     },
   };
 }
