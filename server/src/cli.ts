@@ -1,0 +1,52 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { fileURLToPath } from 'node:url';
+
+import { version } from '../../package.json';
+import { backup } from './commands/backup';
+import { newSetupCode, newSignInCode } from './commands/codes';
+import { serve } from './commands/serve';
+import { readSettings } from './settings';
+
+// The same folder from server/src/ and from the bundle in dist/server/.
+const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+const settings = () => readSettings(process.env);
+
+const program = new Command('employee-leave')
+  .description('The server of Employee Leave.')
+  .version(version)
+  .addHelpText(
+    'after',
+    `
+Settings, as environment variables:
+  HOST          address to listen on (127.0.0.1)
+  PORT          port to listen on (8080)
+  DATA_DIR      folder of the embedded database (./data)
+  DATABASE_URL  PostgreSQL, in place of the embedded database
+  TRUST_PROXY   on, a number of proxies, or their addresses (off)`,
+  );
+
+program
+  .command('serve')
+  .description('migrate the database, then serve the API and the web app')
+  .action(() => serve(settings(), webRoot));
+
+program
+  .command('setup-code')
+  .description('print a new code for creating an organisation')
+  .action(async () => console.log(await newSetupCode(settings())));
+
+program
+  .command('code <email>')
+  .description("print a new one-time sign-in code, which resets the user's password")
+  .action(async (email: string) => console.log(await newSignInCode(settings(), email)));
+
+program
+  .command('backup <file>')
+  .description('write a consistent copy of the embedded database, even while the server runs')
+  .action(async (file: string) => console.log(`Saved ${await backup(settings(), file)}`));
+
+program.parseAsync().catch((error: unknown) => {
+  program.error(error instanceof Error ? error.message : String(error));
+});

@@ -1,0 +1,27 @@
+import { email } from '@employee-leave/core/schemas/fields';
+
+import { findAccount, issueSignInCode } from '../auth/accounts';
+import { openDatabase, requireExistingDatabase, type DatabaseLocation } from '../db/connection';
+import { withAccountsLock } from '../db/locks';
+import type { Db } from '../db/tables';
+import { issueSetupCode } from '../org/setup';
+
+async function using<T>(location: DatabaseLocation, work: (db: Db) => Promise<T>): Promise<T> {
+  const db = await openDatabase(location);
+  return work(db).finally(() => db.destroy());
+}
+
+export function newSetupCode(location: DatabaseLocation): Promise<string> {
+  return using(location, (db) => issueSetupCode({ db, clock: Date.now }));
+}
+
+export function newSignInCode(location: DatabaseLocation, typedEmail: string): Promise<string> {
+  requireExistingDatabase(location);
+  return using(location, (database) =>
+    withAccountsLock(database, async (db) => {
+      const account = await findAccount(db, { email: email.safeParse(typedEmail).data ?? '' });
+      if (!account) throw new Error(`No user has the e-mail ${typedEmail}.`);
+      return issueSignInCode(db, account, Date.now());
+    }),
+  );
+}

@@ -1,0 +1,56 @@
+import closeWithGrace from 'close-with-grace';
+import type { FastifyInstance } from 'fastify';
+import { isIPv6, type AddressInfo } from 'node:net';
+
+import { buildApp } from '../app';
+import { openDatabase } from '../db/connection';
+import { anyOrganisationExists } from '../org/organisations';
+import { issueSetupCode } from '../org/setup';
+import type { Settings } from '../settings';
+
+const SHUTDOWN_GRACE_MS = 20_000;
+
+function listenFailure(cause: NodeJS.ErrnoException, { host, port }: Settings): Error {
+  const reasons: Record<string, string> = {
+    EADDRINUSE: `Port ${port} is already in use. Stop what is using it, or set another PORT.`,
+    EACCES: `This user may not listen on port ${port}. Set another PORT.`,
+  };
+  const reason = reasons[cause.code ?? ''] ?? `Cannot listen on HOST ${host}: ${cause.message}`;
+  return new Error(reason, { cause });
+}
+
+function addressOf(app: FastifyInstance, host: string): string {
+  const reachable = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host;
+  const name = isIPv6(reachable) ? `[${reachable}]` : reachable;
+  const { port } = app.server.address() as AddressInfo;
+  return `http://${name}:${port}/app/`;
+}
+
+export async function serve(settings: Settings, webRoot: string): Promise<void> {
+  const db = await openDatabase(settings);
+  const app = await buildApp({ db, webRoot, trustProxy: settings.trustProxy });
+  const stop = async () => {
+    // A kept-alive connection whose call ends after this point would otherwise hold the process.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+    await app.close();
+    clearInterval(sweep);
+    await db.destroy();
+  };
+
+  await app.listen({ host: settings.host, port: settings.port }).catch(async (error) => {
+    await stop();
+    throw listenFailure(error, settings);
+  });
+  closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
+    if (err) console.error(err);
+    await stop();
+  });
+
+  const lines = [`Employee Leave is running at ${addressOf(app, settings.host)}`];
+  if (!(await anyOrganisationExists(db))) {
+    lines.push(
+      `Set-up code: ${await issueSetupCode({ db, clock: Date.now }, { firstOnly: true })}`,
+    );
+  }
+  console.log(lines.join('\n'));
+}

@@ -1,0 +1,12 @@
+import { SqliteAdapter } from 'kysely';
+
+import type { Db } from './tables';
+
+export type Engine = 'sqlite' | 'postgres';
+
+export function engineOf(db: Db): Engine {
+  return db.getExecutor().adapter instanceof SqliteAdapter ? 'sqlite' : 'postgres';
+}
+
+/** The database cannot be reached or cannot take work at the moment. A later call may succeed. */
+export class DatabaseUnavailable extends Error {}

@@ -1,0 +1,39 @@
+import type { Organisation, OrganisationChanges } from '@employee-leave/core/schemas/org';
+
+import { toWeekendDays, toWeekendText } from '../db/columns';
+import type { Locked } from '../db/locks';
+import { preparedFirst } from '../db/prepared';
+import type { Db, OrganisationRow } from '../db/tables';
+import { notFound } from '../refusal';
+import { todayIn } from './today';
+
+const findOrganisation = preparedFirst((db, p: { orgId: string }) =>
+  db.selectFrom('organisations').selectAll().where('id', '=', p.orgId),
+);
+
+function toOrganisation(row: OrganisationRow, nowMs: number): Organisation {
+  const weekendDays = toWeekendDays(row.weekendDays);
+  return { ...row, weekendDays, today: todayIn(row.timeZone, nowMs) };
+}
+
+export async function anyOrganisationExists(db: Db): Promise<boolean> {
+  const any = await db.selectFrom('organisations').select('id').limit(1).executeTakeFirst();
+  return any !== undefined;
+}
+
+export async function readOrganisation(db: Db, orgId: string, nowMs: number) {
+  return toOrganisation((await findOrganisation(db, { orgId })) ?? notFound('organisation'), nowMs);
+}
+
+export async function changeOrganisation(
+  { db, org, now }: Locked,
+  { weekendDays, ...changes }: OrganisationChanges,
+): Promise<Organisation> {
+  const row = await db
+    .updateTable('organisations')
+    .set({ ...changes, weekendDays: weekendDays ? toWeekendText(weekendDays) : org.weekendDays })
+    .where('id', '=', org.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return toOrganisation(row, Date.parse(now));
+}

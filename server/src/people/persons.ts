@@ -1,0 +1,70 @@
+import type { Page } from '@employee-leave/core/schemas/lists';
+import type { Person } from '@employee-leave/core/schemas/people';
+
+import { inWindow, mapPage, toPage, windowOf, type PageQuery } from '../db/keyset';
+import { isIn, prepared } from '../db/prepared';
+import type { Db, UserRow } from '../db/tables';
+import { matching } from './search';
+
+const personColumns = [
+  'id',
+  'fullName',
+  'employeeNo',
+  'department',
+  'position',
+  'photoId',
+] as const;
+
+export function toPerson(row: Pick<UserRow, (typeof personColumns)[number]>): Person {
+  return {
+    id: row.id,
+    fullName: row.fullName,
+    employeeNo: row.employeeNo,
+    department: row.department,
+    position: row.position,
+    photoUrl: row.photoId && `/photos/${row.photoId}`,
+  };
+}
+
+const findPersons = prepared((db, p: { ids: string[] }) =>
+  db
+    .selectFrom('users')
+    .select(personColumns)
+    .select('phone')
+    .where(isIn(db, 'id', p.ids)),
+);
+
+export interface Directory {
+  person(id: string): Person;
+  phone(id: string): string | null;
+}
+
+/** Loads, in one query, everyone whom some records refer to. */
+export async function loadDirectory(db: Db, userIds: (string | null)[]): Promise<Directory> {
+  const ids = [...new Set(userIds)].filter((id) => id !== null);
+  const rows = ids.length > 0 ? await findPersons(db, { ids }) : [];
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  function rowOf(id: string) {
+    const row = byId.get(id);
+    if (!row) throw new Error('This user was not loaded');
+    return row;
+  }
+  return { person: (id) => toPerson(rowOf(id)), phone: (id) => rowOf(id).phone };
+}
+
+export async function listColleagues(
+  db: Db,
+  viewer: { id: string; orgId: string },
+  query: PageQuery & { q?: string },
+): Promise<Page<Person>> {
+  const rows = await db
+    .selectFrom('users')
+    .select([...personColumns, 'sortName'])
+    .where('orgId', '=', viewer.orgId)
+    .where('active', '=', 1)
+    .where('id', '!=', viewer.id)
+    .where(matching(query.q, ['searchText']))
+    .$call(inWindow(windowOf(query), ['sortName', 'id']))
+    .execute();
+  return mapPage(toPage(rows, query.limit, 'sortName'), toPerson);
+}
