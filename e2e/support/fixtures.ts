@@ -12,7 +12,7 @@ import {
 
 import { remove } from '../../scripts/lib/files';
 import { startServer, type RunningServer } from '../../scripts/lib/server';
-import { clockOption, clockScript } from './clock';
+import { clockScript, clockSettings } from './clock';
 import { createTestOrg, type TestOrg } from './organisation';
 import { watch, type Guard } from './watch';
 
@@ -33,14 +33,14 @@ interface WorkerFixtures {
 
 async function prepare(context: BrowserContext, guard: Guard) {
   watch(context, guard);
-  await context.addInitScript(clockScript);
+  await context.addInitScript(clockScript());
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   server: [
     async ({}, use) => {
       const dataDir = mkdtempSync(join(tmpdir(), 'employee-leave-e2e-'));
-      const server = await startServer(dataDir, { settings: { NODE_OPTIONS: clockOption } });
+      const server = await startServer(dataDir, { settings: clockSettings() });
       await use(server);
       await server.stop();
       remove(dataDir);
