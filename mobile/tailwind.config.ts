@@ -18,6 +18,11 @@ const steps = [
 ];
 const spacing = Object.fromEntries(steps.map((step) => [step, `${step * 4}px`]));
 
+// A phone takes the first family; a browser uses the second for what Inter lacks.
+const fontFamily = Object.fromEntries(
+  Object.entries(fonts).map(([weight, family]) => [weight, [family, 'sans-serif']]),
+);
+
 export default {
   content: { relative: true, files: ['./{app,components}/**/*.tsx', '!./**/*.test.tsx'] },
   presets: [nativewind],
@@ -26,7 +31,7 @@ export default {
     colors,
     fontSize,
     spacing: { ...spacing, px: '1px', 40: '160px', 48: '192px', 56: '224px' },
-    fontFamily: fonts,
+    fontFamily,
     // `font-bold` names a family here.
     fontWeight: {},
     borderRadius: { field: '12px', card: '16px', bar: '22px', sheet: '32px', full: '9999px' },

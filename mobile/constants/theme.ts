@@ -46,3 +46,12 @@ export const floatingShadow = '0 4px 16px rgba(15, 23, 42, 0.12)';
 
 /** In a wide browser the app is a centred column of this width. */
 export const COLUMN_WIDTH = 520;
+
+/** Initials take one of these, chosen by the person's id. */
+export const avatarColors = [
+  { fill: colors.blue.tint, text: colors.blue.deep },
+  { fill: colors.violet.pale, text: colors.violet.DEFAULT },
+  { fill: colors.green.line, text: colors.green.DEFAULT },
+  { fill: colors.amber.line, text: colors.amber.DEFAULT },
+  { fill: colors.line.DEFAULT, text: colors.ink.DEFAULT },
+] as const;

@@ -1,0 +1,19 @@
+import { View } from 'react-native';
+
+import { colors } from '@/constants/theme';
+
+import { fieldBox } from './FieldFrame';
+import { OptionPicker } from './OptionPicker';
+import type { SelectControlProps } from './picker-props';
+
+/** Android's picker draws its own value and arrow. */
+export function SelectControl<Value extends string>(props: SelectControlProps<Value>) {
+  return (
+    <View className={`${fieldBox(props.labels)} justify-center`}>
+      <OptionPicker
+        {...props}
+        style={{ color: props.value ? colors.ink.DEFAULT : colors.ink.faint }}
+      />
+    </View>
+  );
+}

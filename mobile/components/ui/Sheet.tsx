@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocked } from '@/hooks/auth/lock';
+
+import { IconButton } from './Button';
+import { Heading } from './Text';
+
+export interface SheetProps {
+  title: string;
+  open: boolean;
+  onClose: () => void;
+  /** On iOS, runs once the sheet has gone and another window may open. */
+  onDismiss?: () => void;
+  children?: ReactNode;
+}
+
+/** A bottom sheet for a menu or a question. */
+export function Sheet({ title, open, onClose, onDismiss, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  // A modal is a window of its own, above the lock.
+  const locked = useLocked();
+  return (
+    <Modal
+      aria-label={title}
+      visible={open && !locked}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <View className="flex-1 justify-end bg-ink/50" style={{ paddingTop: insets.top }}>
+        <View
+          aria-hidden
+          className="min-h-12 flex-1"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View className="w-full max-w-column shrink self-center rounded-t-sheet bg-white">
+          <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line-strong" />
+          <View className="flex-row items-center gap-2 pl-5 pr-4 pt-1">
+            <Heading level={2} className="flex-1">
+              {title}
+            </Heading>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            className="grow-0"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{
+              gap: 12,
+              padding: 20,
+              paddingTop: 8,
+              paddingBottom: insets.bottom + 20,
+            }}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { colors, floatingShadow } from '@/constants/theme';
+import { announce } from '@/utils/announce';
+import { haptics } from '@/utils/haptics';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const SHOWN_MS = 2500;
+const ABOVE_TAB_BAR = 100;
+
+const useToast = create<{ toast?: { message: string } }>(() => ({}));
+
+/** Confirms that a change went through: briefly on screen, aloud, and with a haptic. */
+export function confirmSuccess(message: string) {
+  useToast.setState({ toast: { message } });
+  announce(message);
+  haptics.success();
+}
+
+export function Toast() {
+  const { toast } = useToast();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => useToast.setState({ toast: undefined }), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  useEffect(() => () => useToast.setState({ toast: undefined }), []);
+
+  return (
+    <View
+      role="status"
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: insets.bottom + ABOVE_TAB_BAR, pointerEvents: 'none' }}
+    >
+      {toast && (
+        <View
+          className="max-w-full flex-row items-center gap-2 rounded-bar bg-ink px-4 py-2.5"
+          style={{ boxShadow: floatingShadow }}
+        >
+          <Icon name="checkmark-circle" color={colors.green.line} />
+          <Text weight="semibold" tone="white" className="shrink">
+            {toast.message}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

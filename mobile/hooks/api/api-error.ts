@@ -1,0 +1,38 @@
+import type { Problem, ProblemCode } from '@employee-leave/core/problem';
+import { isAxiosError } from 'axios';
+
+type FailureCode = ProblemCode | 'timeout' | 'unreachable' | 'cancelled';
+
+/** A failed call, with a message that is fit to show. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: FailureCode,
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+
+  /** The server gave no verdict, so the same call may work later. */
+  get isConnectionFailure(): boolean {
+    return this.code === 'timeout' || this.code === 'unreachable' || this.code === 'unavailable';
+  }
+}
+
+function isProblem(body: unknown): body is Problem {
+  return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!isAxiosError(error)) return new ApiError('internal', 'Something went wrong. Try again.');
+  const body: unknown = error.response?.data;
+  if (isProblem(body)) return new ApiError(body.code, body.message, body.field);
+  if (error.code === 'ERR_CANCELED') return new ApiError('cancelled', 'Cancelled');
+  if (error.code === 'ETIMEDOUT') {
+    return new ApiError('timeout', 'The server took too long to answer. Try again.');
+  }
+  // A proxy in front of the server refuses in words of its own.
+  if (error.response?.status === 413) return new ApiError('too_large', 'This is too large to send');
+  return new ApiError('unreachable', 'The server cannot be reached. Check your connection.');
+}

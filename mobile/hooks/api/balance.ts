@@ -1,0 +1,13 @@
+import type { Balance } from '@employee-leave/core/schemas/leave';
+
+import { api } from './client';
+import { useApiQuery } from './queries';
+
+/** One's own balance, or with `userId` that of someone whose records one may read. */
+export function useBalance(year: number, userId?: string) {
+  return useApiQuery({
+    queryKey: ['balance', year, userId ?? 'own'],
+    queryFn: () => api.get<Balance>('/balance', { year, userId }),
+    meta: { saved: !userId },
+  });
+}

@@ -1,0 +1,33 @@
+import type { LeaveType } from '@employee-leave/core/schemas/leave';
+import type { Holiday, Organisation } from '@employee-leave/core/schemas/org';
+
+import { api } from './client';
+import { fetchAll, useApiQuery } from './queries';
+
+export const orgKey = ['org'];
+
+export function useOrg() {
+  return useApiQuery({
+    queryKey: orgKey,
+    queryFn: () => api.get<Organisation>('/org'),
+    meta: { saved: true },
+  });
+}
+
+/** Every holiday from last year on. */
+export function useHolidays() {
+  return useApiQuery({
+    queryKey: ['holidays'],
+    queryFn: () => fetchAll<Holiday>('/holidays'),
+    meta: { saved: true },
+  });
+}
+
+/** The types that a new request may use. */
+export function useLeaveTypes() {
+  return useApiQuery({
+    queryKey: ['leave-types'],
+    queryFn: () => fetchAll<LeaveType>('/leave-types'),
+    meta: { saved: true },
+  });
+}

@@ -1,0 +1,101 @@
+import { MAX_PAGE_SIZE, type Page } from '@employee-leave/core/schemas/lists';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { createContext, useContext, useMemo } from 'react';
+
+import type { ApiError } from './api-error';
+import { api } from './client';
+
+const UNSAVED_LIFETIME_MS = 5 * 60_000;
+
+/** False under a screen that another covers. Its queries rest, and refresh when it returns. */
+export const ScreenInViewContext = createContext(true);
+
+export function useApiQuery<Data>(options: UseQueryOptions<Data>) {
+  return useQuery({ ...options, subscribed: useContext(ScreenInViewContext) });
+}
+
+interface PagedOptions {
+  /** The root of the key; the parameters complete it. */
+  key: string;
+  url: string;
+  params?: object;
+  saved: boolean;
+  enabled?: boolean;
+  /** Keeps the old rows on screen while a new search runs. */
+  keepWhileLoading?: boolean;
+}
+
+/** A list that loads a page at a time. `items` holds the pages so far. */
+export function usePagedQuery<Result extends Page<unknown>>(options: PagedOptions) {
+  const { key, url, params, saved, enabled, keepWhileLoading } = options;
+  const query = useInfiniteQuery({
+    queryKey: [key, 'list', url, params ?? {}],
+    queryFn: ({ pageParam }) => api.get<Result>(url, { ...params, cursor: pageParam }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepWhileLoading ? keepPreviousData : undefined,
+    subscribed: useContext(ScreenInViewContext),
+    gcTime: saved ? Infinity : UNSAVED_LIFETIME_MS,
+    meta: { saved },
+    enabled,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page): Result['items'] => page.items) ?? [], [pages]);
+  return { query, items: items as Result['items'], firstPage: pages?.[0] };
+}
+
+export type PagedQuery<Item> = Omit<ReturnType<typeof usePagedQuery<Page<Item>>>, 'firstPage'>;
+
+/** Every page of a short list, such as holidays. */
+export async function fetchAll<Item>(url: string, params?: object): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | null = null;
+  do {
+    const page: Page<Item> = await api.get(url, { ...params, cursor, limit: MAX_PAGE_SIZE });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+/** Finds a record in the lists already loaded, so that its own screen opens filled, also offline. */
+export function useListedItem<Item extends { id: string }>(key: string, id: string) {
+  const lists: QueryKey = [key, 'list'];
+  return useQueryClient()
+    .getQueryCache()
+    .findAll({ queryKey: lists })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap((query) => (query.state.data as { pages: Page<Item>[] } | undefined)?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((item) => item.id === id);
+}
+
+/**
+ * Sends a change, then refreshes all that is in view and marks the rest as stale. A failure does
+ * so too: a refusal often means that the screen was out of date, and a timeout may have gone through.
+ */
+export function useChange<Input, Result>(
+  send: (input: Input) => Promise<Result>,
+  onSuccess?: (result: Result, input: Input) => void,
+) {
+  const queryClient = useQueryClient();
+  return useMutation<Result, ApiError, Input>({
+    mutationFn: send,
+    onSuccess,
+    onSettled: () => void queryClient.invalidateQueries(),
+  });
+}
+
+/** Refetches what is in view, and joins a refresh that is already under way. */
+export function useRefreshInView() {
+  const queryClient = useQueryClient();
+  return () => queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+}

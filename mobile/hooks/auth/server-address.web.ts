@@ -1,0 +1,3 @@
+export async function loadServerAddress(): Promise<string | null> {
+  return location.origin;
+}

@@ -1,0 +1,2 @@
+/** Only a browser page can be reloaded or closed with a question first. */
+export function useUnloadWarning(_active: boolean) {}

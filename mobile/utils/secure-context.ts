@@ -1,0 +1,2 @@
+/** Whether the PIN can be hashed here. A phone always can. */
+export const isSecureContext = true;
