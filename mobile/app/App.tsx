@@ -1,7 +1,57 @@
 import '../global.css';
 
-import { Text } from 'react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { AccountProvider } from '@/components/providers/AccountProvider';
+import { KeyboardProvider } from '@/components/providers/KeyboardProvider';
+import { SavedDataProvider } from '@/components/providers/SavedDataProvider';
+import { Toast } from '@/components/ui/Toast';
+import { restoreSession, useSessionStore } from '@/hooks/auth/session';
+import { useFontsReady } from '@/hooks/useFontsReady';
+import { isSecureContext } from '@/utils/secure-context';
+
+import { AuthNavigator } from './auth/AuthNavigator';
+import { NeedsHttpsScreen } from './auth/NeedsHttpsScreen';
+import { PinGate } from './auth/pin/PinGate';
+import { AppNavigator } from './tabs/AppNavigator';
+
+void SplashScreen.preventAutoHideAsync();
+
+function Content() {
+  const session = useSessionStore((state) => state.session);
+  if (!isSecureContext) return <NeedsHttpsScreen />;
+  if (!session) return <AuthNavigator />;
+  return (
+    <SavedDataProvider key={session.token} session={session}>
+      <PinGate userId={session.userId}>
+        <AccountProvider>
+          <AppNavigator />
+        </AccountProvider>
+        <Toast />
+      </PinGate>
+    </SavedDataProvider>
+  );
+}
 
 export function App() {
-  return <Text className="text-title text-navy">Employee Leave</Text>;
+  const restored = useSessionStore((state) => state.restored);
+  const ready = useFontsReady() && restored;
+
+  useEffect(() => void restoreSession(), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  return (
+    <View className="flex-1 bg-line">
+      <View role="main" className="w-full max-w-column flex-1 self-center overflow-hidden bg-page">
+        <SafeAreaProvider>
+          <KeyboardProvider>{ready && <Content />}</KeyboardProvider>
+        </SafeAreaProvider>
+      </View>
+    </View>
+  );
 }

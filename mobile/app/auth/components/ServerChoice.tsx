@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+
+import { SubmitButton } from '@/components/form/SubmitButton';
+import { TextField, verbatim } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
+import { ApiError } from '@/hooks/api/api-error';
+import { fetchHealth } from '@/hooks/api/auth';
+import { saveServerAddress } from '@/hooks/auth/server-address';
+import { useSessionStore } from '@/hooks/auth/session';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { typedServerAddress } from '@/utils/typed-server-address';
+
+const schema = z.object({ address: typedServerAddress });
+
+async function connect({ address }: z.infer<typeof schema>) {
+  const health = await fetchHealth(address).catch(() => undefined);
+  if (typeof health?.needsSetup !== 'boolean') {
+    throw new ApiError('invalid', `No Employee Leave server answered at ${address}`, 'address');
+  }
+  await saveServerAddress(address);
+  useSessionStore.setState({ server: address });
+}
+
+function ServerForm({ address, onDone }: { address: string; onDone: () => void }) {
+  const form = useSchemaForm({ defaultValues: { address }, schema, onSubmit: connect, onDone });
+  return (
+    <>
+      <TextField
+        label="Server address"
+        hint="Your administrator has it"
+        placeholder="leave.example.org"
+        inputMode="url"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+        {...verbatim}
+        {...form.field('address')}
+      />
+      <SubmitButton form={form} label="Continue" />
+    </>
+  );
+}
+
+/** Asks for the server while there is none; then shows its children, and a way to change it. */
+export function ServerChoice({ children }: { children: ReactNode }) {
+  const server = useSessionStore((state) => state.server);
+  const [changing, setChanging] = useState(false);
+  const stopChanging = () => setChanging(false);
+  if (!server || changing) {
+    return (
+      <>
+        <ServerForm address={server ?? ''} onDone={stopChanging} />
+        {changing && (
+          <Button label="Keep the current server" variant="link" onPress={stopChanging} />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      {children}
+      <Button
+        label={`Change server (${server.replace('https://', '')})`}
+        variant="link"
+        onPress={() => setChanging(true)}
+      />
+    </>
+  );
+}

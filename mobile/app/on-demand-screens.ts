@@ -1,0 +1,9 @@
+// One entry for all of them: Metro would move what separate entries share into the first download.
+
+export { CreateOrganisationScreen } from './auth/CreateOrganisationScreen';
+
+export { ProfileScreen } from './tabs/profile/ProfileScreen';
+
+export { ChangePinScreen } from './auth/pin/ChangePinScreen';
+
+export { ApprovalScreen } from './tabs/approvals/ApprovalScreen';

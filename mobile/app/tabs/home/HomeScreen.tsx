@@ -1,0 +1,75 @@
+import { yearOf } from '@employee-leave/core/calendar-date';
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/Icon';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { ScreenStatusBar } from '@/components/ui/Screen';
+import { useBottomClearance, usePullToRefresh } from '@/components/ui/ScrollBody';
+import { colors } from '@/constants/theme';
+import { useApprovals } from '@/hooks/api/approvals';
+import { useBalance } from '@/hooks/api/balance';
+import { useHistory } from '@/hooks/api/leave';
+import { useAccount } from '@/hooks/auth/account';
+
+import { useLeaveBasis } from '../leave/useLeavePreview';
+import { BalanceCard } from './components/BalanceCard';
+import { Greeting } from './components/Greeting';
+import { RequestCounts } from './components/RequestCounts';
+import { Shortcuts } from './components/Shortcuts';
+import { useBalanceCaveat } from './components/useBalanceCaveat';
+
+function WaitingForDecision() {
+  const navigation = useNavigation();
+  const waiting = useApprovals().firstPage?.total;
+  if (!waiting) return null;
+  return (
+    <Card>
+      <Row
+        leading={<IconDisc name="checkmark-done" />}
+        title="Waiting for your decision"
+        trailing={<Pill tint="red" label={String(waiting)} />}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Approvals' })}
+      />
+    </Card>
+  );
+}
+
+/** Fetches what History and the leave form show, so that both open filled, also offline. */
+function Prefetch() {
+  useHistory({});
+  useLeaveBasis();
+  return null;
+}
+
+export function HomeScreen() {
+  const { me, org } = useAccount();
+  const insets = useSafeAreaInsets();
+  const year = yearOf(org.today);
+  const balance = useBalance(year);
+  return (
+    <View className="flex-1 bg-navy" style={{ paddingTop: insets.top }}>
+      <ScreenStatusBar onNavy />
+      <Prefetch />
+      <OfflineBanner />
+      <ScrollView refreshControl={usePullToRefresh(colors.white)} contentContainerClassName="grow">
+        <View className="gap-4 p-4 pt-6">
+          <Greeting />
+          <BalanceCard year={year} balance={balance.data} caveat={useBalanceCaveat(balance)} />
+        </View>
+        <View
+          className="grow gap-3 rounded-t-bar bg-page p-3.5"
+          style={{ paddingBottom: useBottomClearance() }}
+        >
+          <Shortcuts />
+          {me.hasReports && <WaitingForDecision />}
+          {balance.data && <RequestCounts counts={balance.data.counts} />}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
