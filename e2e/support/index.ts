@@ -5,4 +5,4 @@ export { decide, type Member } from '../../scripts/lib/organisation';
 export { expectAccessible } from './axe';
 export { test } from './fixtures';
 export type { TestOrg } from './organisation';
-export { signIn } from './sign-in';
+export { choosePin, enterPassword, enterPin, PIN, signIn, unlock } from './sign-in';

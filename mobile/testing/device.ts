@@ -1,0 +1,54 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { AppState } from 'react-native';
+
+const keychain = new Map();
+const networkListeners = new Set();
+const appStateListeners = new Set();
+let connected = true;
+
+export const secureStore = {
+  getItemAsync: async (key) => keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => {
+    if (!/^[\w.-]+$/.test(key)) throw new Error(`SecureStore refuses the key ${key}`);
+    keychain.set(key, value);
+  },
+  deleteItemAsync: async (key) => void keychain.delete(key),
+};
+
+export const crypto = {
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  randomUUID,
+};
+
+export const netInfo = {
+  configure: jest.fn(),
+  addEventListener(listener) {
+    networkListeners.add(listener);
+    listener({ isConnected: connected });
+    return () => networkListeners.delete(listener);
+  },
+};
+
+/** The phone around the app: its keychain, network and foreground. */
+export const device = {
+  keychain,
+  get connected() {
+    return connected;
+  },
+  setConnected(isConnected) {
+    connected = isConnected;
+    networkListeners.forEach((listener) => listener({ isConnected }));
+  },
+  setAppState(state) {
+    appStateListeners.forEach((listener) => listener(state));
+  },
+  reset() {
+    keychain.clear();
+    connected = true;
+    AppState.addEventListener = (_event, listener) => {
+      appStateListeners.add(listener);
+      return { remove: () => appStateListeners.delete(listener) };
+    };
+  },
+};
