@@ -70,7 +70,7 @@ async function checkInstall(project: string, source: string) {
   await npm(project, 'install', source);
   assert.doesNotMatch(readFileSync(join(project, 'package-lock.json'), 'utf8'), buildTools);
 
-  await npm(project, 'exec', '--no', `--call=${name} --help`, '--offline');
+  await npm(project, 'exec', '--no', `--call=${name} --version`, '--offline');
   const cli = join(project, 'node_modules', name, bin['employee-leave']);
   const server = await startServer(join(project, 'data'), { cli });
   await checkWebAppIsServed(server);

@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 
-import { expoCli, offlineExpo } from '../lib/expo';
+import { expoCli } from '../lib/expo';
 import { Failure } from '../lib/failure';
 import { lanAddress } from '../lib/lan-address';
 import { mobileDir } from '../lib/paths';
@@ -27,7 +27,9 @@ export async function phone(expoArgs: string[]): Promise<void> {
     cwd: mobileDir,
     env: {
       ...process.env,
-      ...offlineExpo,
+      // Not EXPO_OFFLINE: it signs Expo's CLI out, and Expo Go on an iPhone needs it signed in.
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DEPENDENCY_VALIDATION: '1',
       NODE_ENV: 'development',
       EXPO_PUBLIC_SERVER_URL: address.origin,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
