@@ -15,7 +15,10 @@ export function newSetupCode(location: DatabaseLocation): Promise<string> {
   return using(location, (db) => issueSetupCode({ db, clock: Date.now }));
 }
 
-export function newSignInCode(location: DatabaseLocation, typedEmail: string): Promise<string> {
+export async function newSignInCode(
+  location: DatabaseLocation,
+  typedEmail: string,
+): Promise<string> {
   requireExistingDatabase(location);
   return using(location, (database) =>
     withAccountsLock(database, async (db) => {

@@ -1,9 +1,15 @@
+import type { Problem } from '@employee-leave/core/problem';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { Refusal, refuse } from '../refusal';
 
 export const MAX_JSON_BYTES = 65_536;
+
+export const notJson: Problem = {
+  code: 'invalid',
+  message: 'Send the request body as application/json',
+};
 
 const nothing = z.strictObject({}).nullish();
 
@@ -34,7 +40,7 @@ export function readJsonBodies(app: FastifyInstance): void {
     },
   );
   app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, bytes, done) => {
-    done(bytes.length === 0 ? null : invalid('Send the request body as application/json'));
+    done(bytes.length === 0 ? null : new Refusal(notJson));
   });
 
   app.addHook('onRoute', (route) => {

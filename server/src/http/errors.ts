@@ -4,7 +4,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnavailable } from '../db/engine';
 import { isSqliteUnavailable } from '../db/sqlite';
 import { Refusal } from '../refusal';
-import { MAX_JSON_BYTES } from './bodies';
+import { MAX_JSON_BYTES, notJson } from './bodies';
 import { unknownAddress } from './validation';
 
 export type Log = (line: string) => void;
@@ -20,6 +20,7 @@ function problemOf(error: FastifyError): Problem {
     const message = `The request is too large: the limit is ${MAX_JSON_BYTES / 1024} KB`;
     return { code: 'too_large', message };
   }
+  if (status === 415) return notJson;
   if (status === 403 || status === 404 || status === 414) return unknownAddress;
   if (status < 500) return { code: 'invalid', message: 'The server could not read this request' };
   return { code: 'internal', message: 'Something went wrong on the server. Try again' };

@@ -41,10 +41,16 @@ function problemOf(issue: z.core.$ZodIssue, part: string | undefined): Problem {
   return { code: 'invalid', message: issue.message, field };
 }
 
+// A form writes a filter that is not set as "?status=&year=".
+function withoutBlanks(query: unknown) {
+  return Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));
+}
+
 export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
   ({ schema, httpPart }) =>
   (input: unknown) => {
-    const result = schema.safeParse(input, { error: plainWording });
+    const given = httpPart === 'querystring' ? withoutBlanks(input) : input;
+    const result = schema.safeParse(given, { error: plainWording });
     const issue = result.error?.issues[0];
     return issue ? { error: new Refusal(problemOf(issue, httpPart)) } : { value: result.data };
   };
