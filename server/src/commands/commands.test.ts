@@ -1,0 +1,60 @@
+import { copyFileSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+
+import { openDatabase, sqlitePath } from '../db/connection';
+import { emptyLocation, openTestDatabase, temporaryFolder } from '../testing/database';
+import { organisationForm, startTeam } from '../testing/organisation';
+import { ok, outcome, startServer } from '../testing/server';
+import { backup } from './backup';
+import { newSetupCode, newSignInCode } from './codes';
+
+const modeOf = (path) => statSync(path).mode & 0o777;
+
+const startAt = async (location) => startServer({ db: await openTestDatabase(location) });
+
+test('setup-code and code work beside a running server', async () => {
+  const location = await emptyLocation();
+  const server = await startAt(location);
+  server.setTime(new Date().toISOString());
+  const form = organisationForm(await newSetupCode(location));
+  const { email } = (await ok(server.nobody.post('/orgs', form))).user;
+  const code = await newSignInCode(location, ` ${email.toUpperCase()}`);
+  expect(await outcome(server.nobody.post('/auth/sign-in', { email, code }))).toBe('200');
+  await expect(newSignInCode(location, 'no@example.org')).rejects.toThrow(/No user has/);
+});
+
+test('a backup opens as a database, and never replaces a file', async () => {
+  const location = { dataDir: temporaryFolder() };
+  const { employee, file } = await startTeam({}, await startAt(location));
+  const request = await file(employee, '2027-03-08');
+  const folder = temporaryFolder();
+  const copy = await backup(location, join(folder, 'copy.db'));
+  expect([readdirSync(folder), modeOf(copy)]).toEqual([['copy.db'], 0o600]);
+  await expect(backup(location, copy)).rejects.toThrow(/already exists/);
+
+  const dataDir = temporaryFolder();
+  copyFileSync(copy, sqlitePath(dataDir));
+  const restored = (await startAt({ dataDir })).client(employee.token);
+  expect((await restored.read('/leave-requests')).items).toEqual([request]);
+});
+
+test('code and backup make no database in a wrong folder', async () => {
+  const dataDir = join(temporaryFolder(), 'typo');
+  await expect(backup({ dataDir }, `${dataDir}.db`)).rejects.toThrow(/no database in/);
+  await expect(newSignInCode({ dataDir }, 'a@example.org')).rejects.toThrow(/no database in/);
+  expect(existsSync(dataDir)).toBe(false);
+});
+
+test('data files are private, and an unusable folder is named', async () => {
+  const dataDir = join(temporaryFolder(), 'data');
+  await openTestDatabase({ dataDir });
+  expect(modeOf(dataDir)).toBe(0o700);
+  expect(readdirSync(dataDir).map((name) => modeOf(join(dataDir, name)))).toEqual(
+    Array(3).fill(0o600),
+  );
+
+  const file = join(dataDir, 'file');
+  writeFileSync(file, '');
+  await expect(openDatabase({ dataDir: file })).rejects.toThrow(/^Cannot keep data in DATA_DIR/);
+});
