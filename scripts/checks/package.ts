@@ -11,6 +11,7 @@ import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
+import { yearOf } from '@employee-leave/core/calendar-date';
 import type { Balance } from '@employee-leave/core/schemas/leave';
 
 import packageJson from '../../package.json' with { type: 'json' };
@@ -51,7 +52,9 @@ async function checkLeaveIsApproved(server: RunningServer) {
   });
   const week = comingWeek(org.today);
   await decide(org.admin, await org.requestLeave(employee, week.days(0, 4)), true);
-  const { remaining, reserved } = await employee.api.get<Balance>(`/balance?year=${week.year}`);
+  const { remaining, reserved } = await employee.api.get<Balance>(
+    `/balance?year=${yearOf(week.startDate)}`,
+  );
   assert.deepEqual({ remaining, reserved }, { remaining: 7, reserved: 0 });
 }
 

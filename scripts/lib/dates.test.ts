@@ -7,8 +7,12 @@ test('on any date, coming weeks are Monday to Friday, in order, and each inside 
   for (let today = '2027-01-01'; today < '2034-01-01'; today = addDays(today, 1)) {
     const [first, second] = [comingWeek(today), comingWeek(today, 1)];
     expect(today < first.startDate && first.endDate < second.startDate).toBe(true);
-    for (const { startDate, endDate, year } of [first, second]) {
-      expect([weekdayOf(startDate), weekdayOf(endDate), yearOf(endDate)]).toEqual([1, 5, year]);
+    for (const { startDate, endDate } of [first, second]) {
+      expect([weekdayOf(startDate), weekdayOf(endDate), yearOf(endDate)]).toEqual([
+        1,
+        5,
+        yearOf(startDate),
+      ]);
     }
   }
 });

@@ -7,7 +7,6 @@ import {
 } from '@employee-leave/core/calendar-date';
 
 export interface WorkWeek extends DateRange {
-  year: number;
   /** One date of the week: 0 is Monday and 4 is Friday. */
   day(index: number): CalendarDate;
   /** Part of the week, both days included. */
@@ -17,7 +16,7 @@ export interface WorkWeek extends DateRange {
 export function weekStarting(monday: CalendarDate): WorkWeek {
   const day = (index: number) => addDays(monday, index);
   const days = (first: number, last: number) => ({ startDate: day(first), endDate: day(last) });
-  return { ...days(0, 4), year: yearOf(monday), day, days };
+  return { ...days(0, 4), day, days };
 }
 
 export function mondayAfter(date: CalendarDate): CalendarDate {
@@ -26,11 +25,11 @@ export function mondayAfter(date: CalendarDate): CalendarDate {
 
 /**
  * Monday to Friday of a coming week; 0 is the nearest. A week that New Year cuts in two is passed
- * over, so late in December the week's `year` is next year.
+ * over, so late in December the week is in the next year.
  */
 export function comingWeek(today: CalendarDate, index = 0): WorkWeek {
   const week = weekStarting(mondayAfter(today));
-  const whole = yearOf(week.endDate) === week.year;
+  const whole = yearOf(week.endDate) === yearOf(week.startDate);
   if (whole && index === 0) return week;
   return comingWeek(week.startDate, whole ? index - 1 : index);
 }
