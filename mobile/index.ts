@@ -1,3 +1,5 @@
+import './utils/configure-zod';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './app/App';
