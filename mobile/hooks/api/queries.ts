@@ -33,11 +33,15 @@ interface PagedOptions {
   keepWhileLoading?: boolean;
 }
 
+export function listKey({ key, url, params = {} }: Pick<PagedOptions, 'key' | 'url' | 'params'>) {
+  return [key, 'list', url, params];
+}
+
 /** A list that loads a page at a time. `items` holds the pages so far. */
 export function usePagedQuery<Result extends Page<unknown>>(options: PagedOptions) {
-  const { key, url, params, saved, enabled, keepWhileLoading } = options;
+  const { url, params, saved, enabled, keepWhileLoading } = options;
   const query = useInfiniteQuery({
-    queryKey: [key, 'list', url, params ?? {}],
+    queryKey: listKey(options),
     queryFn: ({ pageParam }) => api.get<Result>(url, { ...params, cursor: pageParam }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
