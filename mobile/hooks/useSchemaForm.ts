@@ -10,6 +10,8 @@ export interface FieldBinding<Value> {
   onChange: (value: Value) => void;
   onBlur?: () => void;
   error?: string;
+  /** Changes when a submit fails on this field, which should then scroll into sight. */
+  failedAttempt?: number;
 }
 
 /** What a submit button needs to know. */
@@ -41,17 +43,26 @@ export function useSchemaForm<Values extends object, Body, Result>(
   const { defaultValues, schema, onSubmit, onDone } = options;
   const [refusal, setRefusal] = useState<{ error: ApiError; values: Values }>();
   const [done, setDone] = useState<{ result: Result; values: Values }>();
+  const [fault, setFault] = useState<{ field?: string; attempt: number }>();
+
+  const fieldNamed = (names: string[] = []) =>
+    Object.keys(defaultValues).find((name) => names.includes(name));
+  const blame = (names?: string[]) =>
+    setFault((last) => ({ field: fieldNamed(names), attempt: (last?.attempt ?? 0) + 1 }));
 
   const form: AnyFormApi = useForm({
     defaultValues,
     canSubmitWhenInvalid: true,
     validators: { onChange: schema as z.ZodType<Body, Values> },
+    onSubmitInvalid: ({ formApi }) => blame(Object.keys(formApi.state.errorMap.onChange ?? {})),
     onSubmit: async ({ value: values }) => {
       setRefusal(undefined);
       try {
         setDone({ result: await onSubmit(schema.parse(values)), values });
-      } catch (error) {
-        setRefusal({ error: toApiError(error), values });
+      } catch (thrown) {
+        const error = toApiError(thrown);
+        setRefusal({ error, values });
+        blame(error.field?.split('.'));
       }
     },
   });
@@ -65,9 +76,9 @@ export function useSchemaForm<Values extends object, Body, Result>(
 
   const attempted = state.submissionAttempts > 0;
   const issues: Issues = state.errorMap.onChange ?? {};
-  const refusedName = refusal?.error.field?.split('.').at(-1);
-  const refusedField = Object.keys(values).find((name) => name === refusedName);
+  const refusedField = fieldNamed(refusal?.error.field?.split('.'));
   const standingRefusal = refusal?.values === values ? refusal.error : undefined;
+  const issueWithoutField = Object.entries(issues).find(([name]) => !(name in values))?.[1]?.[0];
 
   function field<Name extends keyof Values & string>(name: Name): FieldBinding<Values[Name]> {
     const shown = attempted || state.fieldMeta[name]?.isBlurred;
@@ -83,15 +94,16 @@ export function useSchemaForm<Values extends object, Body, Result>(
       error:
         (shown ? issues[name]?.[0]?.message : undefined) ??
         (refused ? refusal?.error.message : undefined),
+      failedAttempt: name === fault?.field ? fault.attempt : undefined,
     };
   }
 
-  // The field at fault may have scrolled out of sight, so the button points to it.
-  const fieldAtFault = (attempted && !state.isValid) || (standingRefusal && refusedField);
   const submission: Submission = {
     submit: () => void (form.state.isSubmitting || form.handleSubmit()),
     submitting: state.isSubmitting,
-    error: fieldAtFault ? 'Check the field marked in red' : standingRefusal?.message,
+    error:
+      (attempted ? issueWithoutField?.message : undefined) ??
+      (refusedField ? undefined : standingRefusal?.message),
     canRetry: !!standingRefusal?.isConnectionFailure,
     hasUnsavedChanges: !evaluate(values, done?.values ?? defaultValues),
   };

@@ -46,21 +46,21 @@ function Tab({ name, active, waiting, onPress }: TabProps) {
         className={`h-9 w-11 items-center justify-center rounded-field ${active ? 'bg-violet-pale' : ''}`}
       >
         {icon && <Icon name={icon} size={22} color={color} />}
-        {!!waiting && (
-          <View className="absolute -top-0.5 left-6 min-w-5 items-center rounded-full bg-red px-1 py-0.5">
-            <NativeText
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={[labelStyle, { color: colors.white }]}
-            >
-              {waiting > 99 ? '99+' : waiting}
-            </NativeText>
-          </View>
-        )}
       </View>
       <NativeText allowFontScaling={false} style={[labelStyle, { color }]}>
         {name}
       </NativeText>
+      {!!waiting && (
+        <View className="absolute left-1/2 top-1 ml-1 min-w-5 items-center rounded-full bg-red px-1 py-0.5">
+          <NativeText
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[labelStyle, { color: colors.white }]}
+          >
+            {waiting > 99 ? '99+' : waiting}
+          </NativeText>
+        </View>
+      )}
     </Pressable>
   );
 }

@@ -1,13 +1,16 @@
-import { useId, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Text } from '@/components/ui/Text';
 
+import { useReveal } from './KeyboardSafeScroll';
+
 export interface FieldFrameProps {
   label: string;
   hint?: string;
   error?: string;
+  failedAttempt?: number;
   /** At the end of the line under the field, such as a counter. */
   aside?: ReactNode;
   className?: string;
@@ -30,10 +33,16 @@ export function fieldBox(labels: ControlLabels): string {
 export function FieldFrame(
   props: FieldFrameProps & { children: (labels: ControlLabels) => ReactNode },
 ) {
-  const { label, hint, error, aside, className = '', children } = props;
+  const { label, hint, error, failedAttempt, aside, className = '', children } = props;
   const messageId = useId();
+  const frame = useRef<View>(null);
+  const reveal = useEffectEvent(useReveal());
+  useEffect(() => {
+    if (failedAttempt && frame.current) reveal(frame.current);
+  }, [failedAttempt]);
+
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={frame} className={`gap-1.5 ${className}`}>
       <Text size="small" weight="semibold">
         {label}
       </Text>

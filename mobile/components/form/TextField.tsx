@@ -18,9 +18,10 @@ export interface TextFieldProps
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, hint, error, aside, className, onChange, trailing, ...input } = props;
+  const { label, hint, error, failedAttempt, aside, className, onChange, trailing, ...input } =
+    props;
   return (
-    <FieldFrame {...{ label, hint, error, aside, className }}>
+    <FieldFrame {...{ label, hint, error, failedAttempt, aside, className }}>
       {(labels) => (
         <View className="justify-center">
           <TextInput

@@ -23,7 +23,7 @@ const layout = 'min-h-12 flex-row items-center gap-3 px-3.5 py-3';
 export function Row({ title, subtitle, leading, trailing, children, onPress }: Props) {
   const content = (
     <>
-      {leading}
+      {leading && <View className={children ? 'self-start' : 'self-center'}>{leading}</View>}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View className="shrink grow basis-[6rem]">
           <Text weight="semibold" className="max-w-full self-start">

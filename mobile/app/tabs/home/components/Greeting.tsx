@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Heading, Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/auth/account';
+import { initialsOf } from '@/utils/names';
 
 function salutation(): string {
   const hour = new Date().getHours();
@@ -25,7 +26,7 @@ export function Greeting() {
       </View>
       <Pressable
         role="button"
-        aria-label="Your profile"
+        aria-label={`${initialsOf(me.fullName)}, your profile`}
         onPress={() => navigation.navigate('Tabs', { screen: 'Profile' })}
         className="rounded-full active:opacity-70"
       >
