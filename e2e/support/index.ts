@@ -6,3 +6,4 @@ export { expectAccessible } from './axe';
 export { test } from './fixtures';
 export type { TestOrg } from './organisation';
 export { choosePin, enterPassword, enterPin, PIN, signIn, unlock } from './sign-in';
+export * from './leave-screens';

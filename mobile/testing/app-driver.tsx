@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
@@ -48,7 +48,7 @@ export async function enterPin(pin = PIN) {
 
 /** Starts the app with nothing in memory. What the device has stored is still there. */
 export async function coldStart() {
-  cleanup();
+  await cleanupAsync();
   useSessionStore.setState(useSessionStore.getInitialState(), true);
   render(<App />);
   await act(async () => {});

@@ -1,0 +1,39 @@
+import { expect, type Page } from '@playwright/test';
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Covered screens stay in the page, so the same words can be there twice. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+
+/** Opens the leave form from Home or an empty History, and fills it in. */
+export async function fillLeave(
+  page: Page,
+  dates: { startDate: string; endDate: string },
+  reason = 'Family visit',
+) {
+  await button(page, 'New leave').click();
+  await page.getByLabel('Start date').fill(dates.startDate);
+  await page.getByLabel('End date').fill(dates.endDate);
+  await page.getByLabel('Reason').fill(reason);
+}
+
+export async function submitLeave(page: Page) {
+  await button(page, 'Submit request').click();
+  await expect(page.getByRole('heading', { name: 'Leave request', exact: true })).toBeVisible();
+}
+
+/** Opens the requester's item in the inbox. */
+export async function openApproval(page: Page, requester: string) {
+  await openTab(page, 'Approvals');
+  await page.getByRole('button', { name: requester }).click();
+}
+
+export async function approve(page: Page) {
+  await button(page, 'Approve').click();
+  await button(page, 'Yes, approve').click();
+}

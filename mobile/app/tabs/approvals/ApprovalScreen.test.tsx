@@ -1,0 +1,60 @@
+import { screen } from '@testing-library/react-native';
+
+import { openApp, press, type } from '@/testing/app-driver';
+import { employee, leaveApproval, user } from '@/testing/fixtures';
+import { standIn } from '@/testing/stand-in';
+
+const DECIDE = 'POST /approvals/:id/decision';
+const sent = () => standIn.callsTo(DECIDE).map(({ body }) => body);
+
+async function openApproval(changes = {}) {
+  standIn.data.me = user(employee, { role: 'superior', hasReports: true });
+  standIn.data.approvals = [leaveApproval(1, changes)];
+  standIn.on(DECIDE, ({ data }) => data.approvals.pop());
+  await openApp();
+  await press(/^Approvals/, 'tab');
+  await press(/Imani Cole/);
+}
+
+test('approving asks first, then returns to the inbox', async () => {
+  await openApproval();
+  expect(await screen.findByText('12 → 7')).toBeOnTheScreen();
+  await press('Approve');
+  expect(sent()).toEqual([]);
+  await press('Yes, approve');
+  expect(await screen.findByText('Nothing to decide')).toBeOnTheScreen();
+  expect(sent()).toEqual([{ approve: true, note: '' }]);
+});
+
+test('rejecting with only spaces is blocked, and a note mends it', async () => {
+  await openApproval();
+  await type('Note (required to reject)', '   ');
+  await press('Reject');
+  expect(await screen.findByText('Note required')).toBeOnTheScreen();
+  expect(sent()).toEqual([]);
+
+  await type('Note (required to reject)', 'Short-staffed');
+  await press('Reject');
+  expect(await screen.findByText('Nothing to decide')).toBeOnTheScreen();
+  expect(sent()).toEqual([{ approve: false, note: 'Short-staffed' }]);
+});
+
+test('a refused approval stays open with the reason', async () => {
+  await openApproval();
+  standIn.refuse(DECIDE, { code: 'insufficient_balance', message: 'Insufficient balance' });
+  await press('Approve');
+  await press('Yes, approve');
+  expect(await screen.findByText('Insufficient balance')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Reject' })).toBeEnabled();
+});
+
+test("a night shift in the leave shows both its dates on the organisation's clock", async () => {
+  const shift = {
+    id: 'shift',
+    post: 'North gate',
+    startsAt: '2027-03-27T22:00:00.000Z',
+    endsAt: '2027-03-28T05:00:00.000Z',
+  };
+  await openApproval({ shifts: [shift] });
+  expect(await screen.findByText('Sat 27 Mar, 22:00 – Sun 28 Mar, 06:00')).toBeOnTheScreen();
+});
