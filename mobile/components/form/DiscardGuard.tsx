@@ -5,8 +5,21 @@ import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useUnloadWarning } from '@/hooks/useUnloadWarning';
 
+const unsavedInput = {
+  title: 'Discard your changes?',
+  message: 'What you entered here has not been saved.',
+  confirmLabel: 'Discard',
+  dismissLabel: 'Keep editing',
+};
+
+interface Props {
+  active: boolean;
+  /** Other words, where what would be lost is not typed input. */
+  question?: typeof unsavedInput;
+}
+
 /** Asks before the screen is left by any way: its button, back, a swipe or a reload. */
-export function DiscardGuard({ active }: { active: boolean }) {
+export function DiscardGuard({ active, question = unsavedInput }: Props) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   useUnloadWarning(active);
@@ -17,10 +30,7 @@ export function DiscardGuard({ active }: { active: boolean }) {
   return (
     <ConfirmSheet
       open={!!leaving}
-      title="Discard your changes?"
-      message="What you entered here has not been saved."
-      confirmLabel="Discard"
-      dismissLabel="Keep editing"
+      {...question}
       destructive
       onConfirm={() => leaving && navigation.dispatch(leaving)}
       onClose={() => setLeaving(undefined)}
