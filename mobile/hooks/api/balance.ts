@@ -8,6 +8,8 @@ export function useBalance(year: number, userId?: string) {
   return useApiQuery({
     queryKey: ['balance', year, userId ?? 'own'],
     queryFn: () => api.get<Balance>('/balance', { year, userId }),
+    // An allowance is edited from these figures, so someone else's are never an old copy.
+    gcTime: userId ? 0 : Infinity,
     meta: { saved: !userId },
   });
 }
