@@ -7,3 +7,7 @@ export { ProfileScreen } from './tabs/profile/ProfileScreen';
 export { ChangePinScreen } from './auth/pin/ChangePinScreen';
 
 export { ApprovalScreen } from './tabs/approvals/ApprovalScreen';
+
+export * from './tabs/admin/screens';
+export { ExchangesScreen } from './tabs/guard/ExchangesScreen';
+export { NewExchangeScreen } from './tabs/guard/NewExchangeScreen';

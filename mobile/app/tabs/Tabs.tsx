@@ -5,7 +5,6 @@ import { useAccount } from '@/hooks/auth/account';
 import { screenLayout } from '../navigation-options';
 import { onDemand } from '../on-demand';
 import { InboxScreen } from './approvals/InboxScreen';
-import { ExchangesScreen } from './guard/ExchangesScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { HistoryScreen } from './leave/HistoryScreen';
 import { TabBar } from './TabBar';
@@ -19,7 +18,7 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: { screen: HomeScreen, linking: '' },
     History: { screen: HistoryScreen, linking: 'history' },
-    Guard: { screen: ExchangesScreen, linking: 'guard' },
+    Guard: { screen: onDemand((screens) => screens.ExchangesScreen), linking: 'guard' },
     Approvals: { screen: InboxScreen, linking: 'approvals', if: useHasReports },
     Profile: { screen: onDemand((screens) => screens.ProfileScreen), linking: 'profile' },
   },

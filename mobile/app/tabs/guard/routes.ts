@@ -1,1 +1,10 @@
-export const guardRoutes = {};
+import { formOptions } from '@/app/navigation-options';
+import { onDemand } from '@/app/on-demand';
+
+export const guardRoutes = {
+  NewExchange: {
+    screen: onDemand((screens) => screens.NewExchangeScreen),
+    linking: 'new-exchange',
+    options: formOptions,
+  },
+};

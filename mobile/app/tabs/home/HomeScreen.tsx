@@ -16,6 +16,7 @@ import { useBalance } from '@/hooks/api/balance';
 import { useHistory } from '@/hooks/api/leave';
 import { useAccount } from '@/hooks/auth/account';
 
+import { AdministrationRow } from '../admin/components/AdministrationRow';
 import { useLeaveBasis } from '../leave/useLeavePreview';
 import { BalanceCard } from './components/BalanceCard';
 import { Greeting } from './components/Greeting';
@@ -67,6 +68,7 @@ export function HomeScreen() {
         >
           <Shortcuts />
           {me.hasReports && <WaitingForDecision />}
+          {me.role === 'admin' && <AdministrationRow />}
           {balance.data && <RequestCounts counts={balance.data.counts} />}
         </View>
       </ScrollView>

@@ -36,7 +36,7 @@ export function Shortcuts() {
       <Shortcut
         icon="swap-horizontal"
         label="Guard exchange"
-        onPress={() => navigate('Tabs', { screen: 'Guard' })}
+        onPress={() => navigate('NewExchange')}
       />
       <Shortcut
         icon="time-outline"

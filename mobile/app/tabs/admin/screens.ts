@@ -1,0 +1,14 @@
+export { AdminScreen } from './AdminScreen';
+export { AllowanceScreen } from './allowances/AllowanceScreen';
+export { AllowancesScreen } from './allowances/AllowancesScreen';
+export { HolidaysScreen } from './holidays/HolidaysScreen';
+export { NewHolidayScreen } from './holidays/NewHolidayScreen';
+export { EditLeaveTypeScreen, NewLeaveTypeScreen } from './leave-types/LeaveTypeScreens';
+export { LeaveTypesScreen } from './leave-types/LeaveTypesScreen';
+export { OrganisationScreen } from './organisation/OrganisationScreen';
+export { NewShiftScreen } from './shifts/NewShiftScreen';
+export { ShiftsScreen } from './shifts/ShiftsScreen';
+export { EditUserScreen } from './users/EditUserScreen';
+export { InviteScreen } from './users/InviteScreen';
+export { UserScreen } from './users/UserScreen';
+export { UsersScreen } from './users/UsersScreen';

@@ -1,0 +1,55 @@
+import type { GuardExchange, ShiftSlot } from '@employee-leave/core/schemas/guard';
+import { View } from 'react-native';
+
+import { PersonRow } from '@/components/ui/PersonRow';
+import { StatusPill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/auth/account';
+import { formatShift } from '@/utils/time-formats';
+
+import { ExchangeActions } from './ExchangeActions';
+
+function Line({ label, text, detail }: { label: string; text: string; detail?: string }) {
+  return (
+    <View accessible className="flex-row flex-wrap gap-x-2">
+      <Text size="small" tone="soft" className="w-[4.25rem]">
+        {label}
+      </Text>
+      <View className="shrink grow basis-[10rem]">
+        <Text size="small" weight={detail ? 'semibold' : 'regular'}>
+          {text}
+        </Text>
+        {!!detail && (
+          <Text size="small" tone="soft">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** An exchange as one of its two people sees it. */
+export function ExchangeRow({ exchange }: { exchange: GuardExchange }) {
+  const { me, org } = useAccount();
+  const { requesterShift, colleagueShift, status, note, decisionNote } = exchange;
+  const sent = exchange.requesterId === me.id;
+  const describe = (shift: ShiftSlot) => ({ text: formatShift(shift, org), detail: shift.post });
+  return (
+    <View>
+      <PersonRow
+        person={sent ? exchange.colleague : exchange.requester}
+        trailing={<StatusPill status={status} />}
+      />
+      <View className="gap-2 px-3.5 pb-3.5">
+        <Line label="You give" {...describe(sent ? requesterShift : colleagueShift)} />
+        <Line label="You take" {...describe(sent ? colleagueShift : requesterShift)} />
+        {!!note && <Line label={sent ? 'Your note' : 'Their note'} text={note} />}
+        {!!decisionNote && (
+          <Line label={status === 'Cancelled' ? 'Reason' : "Approver's note"} text={decisionNote} />
+        )}
+        <ExchangeActions exchange={exchange} sent={sent} />
+      </View>
+    </View>
+  );
+}
