@@ -114,3 +114,22 @@ test('the inbox mixes both kinds, oldest first, in a fixed number of queries', a
   expect(forTwo).toBeGreaterThan(0);
   expect(await queriesFor(10)).toBe(forTwo);
 });
+
+test("an exchange shows both shifts, and the team's leave on the dates of either", async () => {
+  const { employee, colleague, superior, invite, addShift, file } = await startTeam();
+  const third = await invite({ superiorId: superior.id, entitledDays: 12 });
+  const away = await ok(approve(superior, await file(third, '2027-03-12')));
+  await ok(approve(superior, await file(third, '2027-03-10')));
+  const given = await addShift(employee, '2027-03-08T08:00:00Z');
+  const night = await addShift(colleague, '2027-03-11T22:00:00Z');
+  await ok(answer(colleague, await ok(offer(employee, given, night))));
+
+  const [item] = (await superior.read('/approvals')).items;
+  expect(item).toMatchObject({
+    requesterShift: { id: given.id, startsAt: given.startsAt },
+    colleagueShift: { id: night.id, endsAt: night.endsAt },
+    balance: { year: 2027, remaining: 12 },
+    teamOverlaps: [{ id: away.id }],
+  });
+  expect(item.colleague).not.toHaveProperty('phone');
+});

@@ -116,7 +116,7 @@ export async function initialSchema(db: Db, engine: Engine): Promise<void> {
       "idempotencyKey" ${text},
       "bodyHash" ${text}
     );
-    create index "leaveHistory" on "leaveRequests" ("userId", "submittedAt", id);
+    create index "leaveHistory" on "leaveRequests" ("userId", "submittedAt", id, status, year);
     create index "leaveTallies" on "leaveRequests" ("userId", year, status, "leaveTypeId", halves);
     create index "leaveDates" on "leaveRequests" ("userId", status, "endDate", "startDate");
     create index "leaveSplits" on "leaveRequests" ("splitId") where "splitId" is not null;
