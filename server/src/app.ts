@@ -7,7 +7,7 @@ import { authRoutes } from './auth/routes';
 import type { Db } from './db/tables';
 import { guardRoutes } from './guard/routes';
 import { MAX_JSON_BYTES, readJsonBodies } from './http/bodies';
-import { errorHandler, sendProblem, type Log } from './http/errors';
+import { answerBrokenRequest, errorHandler, sendProblem, type Log } from './http/errors';
 import { describeApi } from './http/openapi';
 import { serialiserCompiler } from './http/serialiser';
 import { unknownAddress, validatorCompiler } from './http/validation';
@@ -55,6 +55,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     // Long enough for a photo on one bar of signal, but a stalled upload cannot stay for ever.
     requestTimeout: 5 * MINUTE_MS,
     frameworkErrors: handleError,
+    clientErrorHandler: answerBrokenRequest,
     // Fastify's own 503 is not in the API's error shape; calls that arrive in time are answered.
     return503OnClosing: false,
   });

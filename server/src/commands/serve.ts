@@ -4,6 +4,7 @@ import { isIPv6, type AddressInfo } from 'node:net';
 
 import { buildApp } from '../app';
 import { openDatabase } from '../db/connection';
+import { drainer } from '../http/drain';
 import { anyOrganisationExists } from '../org/organisations';
 import { issueSetupCode } from '../org/setup';
 import type { Settings } from '../settings';
@@ -29,11 +30,9 @@ function addressOf(app: FastifyInstance, host: string): string {
 export async function serve(settings: Settings, webRoot: string): Promise<void> {
   const db = await openDatabase(settings);
   const app = await buildApp({ db, webRoot, trustProxy: settings.trustProxy });
+  const drain = drainer(app);
   const stop = async () => {
-    // A kept-alive connection whose call ends after this point would otherwise hold the process.
-    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
-    await app.close();
-    clearInterval(sweep);
+    await drain();
     await db.destroy();
   };
 

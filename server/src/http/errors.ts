@@ -1,5 +1,6 @@
 import { problemStatus, type Problem } from '@employee-leave/core/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Socket } from 'node:net';
 
 import { DatabaseUnavailable } from '../db/engine';
 import { isSqliteUnavailable } from '../db/sqlite';
@@ -8,6 +9,8 @@ import { MAX_JSON_BYTES, notJson } from './bodies';
 import { unknownAddress } from './validation';
 
 export type Log = (line: string) => void;
+
+const unreadable: Problem = { code: 'invalid', message: 'The server could not read this request' };
 
 function problemOf(error: FastifyError): Problem {
   if (error instanceof Refusal) return error.problem;
@@ -22,7 +25,7 @@ function problemOf(error: FastifyError): Problem {
   }
   if (status === 415) return notJson;
   if (status === 403 || status === 404 || status === 414) return unknownAddress;
-  if (status < 500) return { code: 'invalid', message: 'The server could not read this request' };
+  if (status < 500) return unreadable;
   return { code: 'internal', message: 'Something went wrong on the server. Try again' };
 }
 
@@ -52,4 +55,17 @@ export function errorHandler(log: Log) {
     }
     sendProblem(reply, problem);
   };
+}
+
+/** For what never became a request: broken HTTP, oversized headers, or a stalled upload. */
+export function answerBrokenRequest(_error: Error, socket: Socket): void {
+  const body = JSON.stringify(unreadable);
+  const head = [
+    'HTTP/1.1 400 Bad Request',
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }
