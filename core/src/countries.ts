@@ -1,5 +1,7 @@
 import { getCountry } from 'countries-and-timezones';
-import { getCountries, type CountryCode } from 'libphonenumber-js/max';
+import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonenumber-js/max';
+
+import { searchForm } from './text';
 
 export type { CountryCode };
 
@@ -16,4 +18,47 @@ export const countryCodes = getCountries();
 // Hermes has no Intl.DisplayNames, so the names come from a package.
 export function countryName(country: CountryCode): string {
   return otherNames[country] ?? getCountry(country)?.name ?? country;
+}
+
+const takesArticle =
+  /^(United|Bahamas|Comoros|Gambia|Isle of|Maldives|Philippines|Seychelles|Holy See)|Republic|Islands|Netherlands|Territory/;
+
+/** The name as it stands in a sentence: "France", but "the United Kingdom". */
+export function countryInSentence(country: CountryCode): string {
+  const name = countryName(country);
+  return takesArticle.test(name) ? `the ${name}` : name;
+}
+
+export const callingCode = (country: CountryCode) => `+${getCountryCallingCode(country)}`;
+
+/** What else people type when they look for these. */
+const aliases: Partial<Record<CountryCode, string[]>> = {
+  AE: ['UAE'],
+  CI: ["Côte d'Ivoire"],
+  CV: ['Cape Verde'],
+  CZ: ['Czech Republic'],
+  GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  NL: ['Holland'],
+  NR: ['Nauru'],
+  TR: ['Turkey'],
+  US: ['USA'],
+  VA: ['Vatican'],
+};
+
+/** The countries that match a name, a code or a calling code: exact matches first, then by name. */
+export function searchCountries(typed: string): CountryCode[] {
+  const wanted = searchForm(typed).replace(/^(00)?(?=\d)/, '+');
+  const matches = countryCodes.flatMap((country) => {
+    const name = searchForm(countryName(country));
+    const others = [country, callingCode(country), ...(aliases[country] ?? [])].map(searchForm);
+    const rank = [
+      name === wanted || others.includes(wanted),
+      name.startsWith(wanted),
+      name.includes(wanted) || others.some((other) => other.startsWith(wanted)),
+    ].indexOf(true);
+    return rank < 0 ? [] : [{ country, name, rank }];
+  });
+  return matches
+    .sort((a, b) => a.rank - b.rank || (a.name < b.name ? -1 : 1))
+    .map(({ country }) => country);
 }

@@ -1,5 +1,5 @@
+import { formatPhone } from '@employee-leave/core/phone';
 import { openURL } from 'expo-linking';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
@@ -8,7 +8,7 @@ export function CallRow({ phone }: { phone: string }) {
   return (
     <Row
       leading={<Icon name="call-outline" />}
-      title={`Call ${parsePhoneNumberFromString(phone)?.formatInternational() ?? phone}`}
+      title={`Call ${formatPhone(phone)}`}
       onPress={() => openURL(`tel:${phone}`)}
     />
   );
