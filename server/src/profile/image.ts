@@ -1,3 +1,4 @@
+import { isHeic, pictureRefusals } from '@employee-leave/core/picture-bytes';
 import pLimit from 'p-limit';
 
 import { refuse } from '../refusal';
@@ -33,24 +34,15 @@ function refusePhoto(message: string): never {
   refuse('bad_photo', message, 'photo');
 }
 
-function refuseUnreadable(bytes: Buffer): never {
-  if (/^ftyp(hei[cxms]|hev[cx])/.test(bytes.toString('latin1', 4, 12))) refuseHeic();
-  refusePhoto('This file is not a readable JPEG, PNG, WebP or AVIF picture');
-}
-
-function refuseHeic(): never {
-  refusePhoto('HEIC photos cannot be read here. Save the photo as a JPEG and try again');
-}
-
 /** Upright, square, opaque, sRGB and without metadata, whatever came in. */
 export async function preparePhoto(bytes: Buffer): Promise<PhotoVersions> {
-  if (bytes.length === 0) refusePhoto('This file is empty');
+  if (bytes.length === 0) refusePhoto(pictureRefusals.empty);
   const sharp = await (loading ??= loadSharp());
 
   const { width, height, compression } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
-    .catch(() => refuseUnreadable(bytes));
-  if (compression === 'hevc') refuseHeic();
+    .catch(() => refusePhoto(isHeic(bytes) ? pictureRefusals.heic : pictureRefusals.unreadable));
+  if (compression === 'hevc') refusePhoto(pictureRefusals.heic);
   if (width * height > MAX_PIXELS) {
     refusePhoto(`This photo has more than ${MAX_PIXELS / 1e6} megapixels. Choose a smaller one`);
   }
@@ -64,7 +56,7 @@ export async function preparePhoto(bytes: Buffer): Promise<PhotoVersions> {
       .toColourspace('srgb')
       .raw()
       .toBuffer({ resolveWithObject: true }),
-  ).catch(() => refusePhoto('This photo is damaged or incomplete. Choose another one'));
+  ).catch(() => refusePhoto(pictureRefusals.damaged));
 
   const raw = { width: info.width, height: info.height, channels: info.channels };
   const encode = (side: number) =>
