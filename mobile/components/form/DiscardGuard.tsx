@@ -16,10 +16,11 @@ interface Props {
   active: boolean;
   /** Other words, where what would be lost is not typed input. */
   question?: typeof unsavedInput;
+  onDiscard?: () => void;
 }
 
 /** Asks before the screen is left by any way: its button, back, a swipe or a reload. */
-export function DiscardGuard({ active, question = unsavedInput }: Props) {
+export function DiscardGuard({ active, question = unsavedInput, onDiscard }: Props) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   useUnloadWarning(active);
@@ -32,7 +33,10 @@ export function DiscardGuard({ active, question = unsavedInput }: Props) {
       open={!!leaving}
       {...question}
       destructive
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onConfirm={() => {
+        onDiscard?.();
+        if (leaving) navigation.dispatch(leaving);
+      }}
       onClose={() => setLeaving(undefined)}
     />
   );

@@ -12,17 +12,25 @@ interface Props {
   form: Submission;
   submitLabel: string;
   submitDisabled?: boolean;
+  onDiscard?: () => void;
   children: ReactNode;
 }
 
 /** A full-screen form that asks before it drops what was typed. */
-export function FormScreen({ title, form, submitLabel, submitDisabled, children }: Props) {
+export function FormScreen({
+  title,
+  form,
+  submitLabel,
+  submitDisabled,
+  onDiscard,
+  children,
+}: Props) {
   return (
     <Screen title={title} header="light" exit="close">
       <FormBody footer={<SubmitButton form={form} label={submitLabel} disabled={submitDisabled} />}>
         {children}
       </FormBody>
-      <DiscardGuard active={form.hasUnsavedChanges} />
+      <DiscardGuard active={form.hasUnsavedChanges} onDiscard={onDiscard} />
     </Screen>
   );
 }

@@ -13,27 +13,42 @@ import { fieldBox, FieldFrame, type FieldFrameProps } from './FieldFrame';
 export interface TextFieldProps
   extends FieldBinding<string>, FieldFrameProps, Omit<TextInputProps, keyof FieldBinding<string>> {
   ref?: Ref<TextInput>;
+  /** A control of its own before the field, or above it where the two do not fit. */
+  leading?: ReactNode;
   /** A button inside the end of the field. */
   trailing?: ReactNode;
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, hint, error, failedAttempt, aside, className, onChange, trailing, ...input } =
-    props;
+  const {
+    label,
+    hint,
+    error,
+    failedAttempt,
+    aside,
+    className,
+    onChange,
+    leading,
+    trailing,
+    ...input
+  } = props;
   return (
     <FieldFrame {...{ label, hint, error, failedAttempt, aside, className }}>
       {(labels) => (
-        <View className="justify-center">
-          <TextInput
-            {...labels}
-            onChangeText={onChange}
-            placeholderTextColor={colors.ink.faint}
-            maxFontSizeMultiplier={2}
-            textAlignVertical={input.multiline ? 'top' : 'center'}
-            className={`${fieldBox(labels)} py-2.5 pl-3.5 font-regular text-[1rem] text-ink outline-blue-bright ${trailing ? 'pr-12' : 'pr-3.5'} ${input.multiline ? 'h-[6rem]' : ''}`}
-            {...input}
-          />
-          {trailing && <View className="absolute right-0.5">{trailing}</View>}
+        <View className="flex-row flex-wrap gap-2.5">
+          {leading}
+          <View className="shrink grow basis-[9rem] justify-center">
+            <TextInput
+              {...labels}
+              onChangeText={onChange}
+              placeholderTextColor={colors.ink.faint}
+              maxFontSizeMultiplier={2}
+              textAlignVertical={input.multiline ? 'top' : 'center'}
+              className={`${fieldBox(labels)} py-2.5 pl-3.5 font-regular text-[1rem] text-ink outline-blue-bright ${trailing ? 'pr-12' : 'pr-3.5'} ${input.multiline ? 'h-[6rem]' : ''}`}
+              {...input}
+            />
+            {trailing && <View className="absolute right-0.5">{trailing}</View>}
+          </View>
         </View>
       )}
     </FieldFrame>

@@ -13,11 +13,13 @@ export interface SheetProps {
   onClose: () => void;
   /** On iOS, runs once the sheet has gone and another window may open. */
   onDismiss?: () => void;
+  /** Takes the whole height, for a list that scrolls by itself and is searched with the keyboard. */
+  tall?: boolean;
   children?: ReactNode;
 }
 
 /** A bottom sheet for a menu or a question. */
-export function Sheet({ title, open, onClose, onDismiss, children }: SheetProps) {
+export function Sheet({ title, open, onClose, onDismiss, tall, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   // A modal is a window of its own, above the lock.
   const locked = useLocked();
@@ -35,11 +37,13 @@ export function Sheet({ title, open, onClose, onDismiss, children }: SheetProps)
       <View className="flex-1 justify-end bg-ink/50" style={{ paddingTop: insets.top }}>
         <View
           aria-hidden
-          className="min-h-12 flex-1"
+          className={tall ? 'h-12' : 'min-h-12 flex-1'}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View className="w-full max-w-column shrink self-center rounded-t-sheet bg-white">
+        <View
+          className={`w-full max-w-column self-center rounded-t-sheet bg-white ${tall ? 'flex-1' : 'shrink'}`}
+        >
           <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line-strong" />
           <View className="flex-row items-center gap-2 pl-5 pr-4 pt-1">
             <Heading level={2} className="flex-1">
@@ -47,18 +51,22 @@ export function Sheet({ title, open, onClose, onDismiss, children }: SheetProps)
             </Heading>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView
-            className="grow-0"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              gap: 12,
-              padding: 20,
-              paddingTop: 8,
-              paddingBottom: insets.bottom + 20,
-            }}
-          >
-            {children}
-          </ScrollView>
+          {tall ? (
+            children
+          ) : (
+            <ScrollView
+              className="grow-0"
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{
+                gap: 12,
+                padding: 20,
+                paddingTop: 8,
+                paddingBottom: insets.bottom + 20,
+              }}
+            >
+              {children}
+            </ScrollView>
+          )}
         </View>
       </View>
     </Modal>

@@ -11,9 +11,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const SHOWN_MS = 2500;
+const FAILURE_SHOWN_MS = 8000;
 const ABOVE_TAB_BAR = 100;
 
-const useToast = create<{ toast?: { message: string } }>(() => ({}));
+const useToast = create<{ toast?: { message: string; failed?: boolean } }>(() => ({}));
 
 /** Confirms that a change went through: briefly on screen, aloud, and with a haptic. */
 export function confirmSuccess(message: string) {
@@ -22,13 +23,21 @@ export function confirmSuccess(message: string) {
   haptics.success();
 }
 
+/** Tells of a failure whose own screen is no longer in view. */
+export function reportFailure(message: string) {
+  useToast.setState({ toast: { message, failed: true } });
+  announce(message);
+  haptics.failure();
+}
+
 export function Toast() {
   const { toast } = useToast();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(() => useToast.setState({ toast: undefined }), SHOWN_MS);
+    const shownMs = toast.failed ? FAILURE_SHOWN_MS : SHOWN_MS;
+    const timer = setTimeout(() => useToast.setState({ toast: undefined }), shownMs);
     return () => clearTimeout(timer);
   }, [toast]);
   useEffect(() => () => useToast.setState({ toast: undefined }), []);
@@ -44,7 +53,11 @@ export function Toast() {
           className="max-w-full flex-row items-center gap-2 rounded-bar bg-ink px-4 py-2.5"
           style={{ boxShadow: floatingShadow }}
         >
-          <Icon name="checkmark-circle" color={colors.green.line} />
+          {toast.failed ? (
+            <Icon name="alert-circle" color={colors.red.line} />
+          ) : (
+            <Icon name="checkmark-circle" color={colors.green.line} />
+          )}
           <Text weight="semibold" tone="white" className="shrink">
             {toast.message}
           </Text>
