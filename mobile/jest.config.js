@@ -9,9 +9,9 @@ const project = (platform) => {
       '\\.css$': '<rootDir>/testing/empty.ts',
       '^@/(.*)$': '<rootDir>/$1',
     },
-    // These two ship ES modules only.
+    // NativeWind ships JSX.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(temporal-|nativewind|'),
+      pattern.replace('(?!(', '(?!(nativewind|'),
     ),
   };
 };

@@ -1,4 +1,5 @@
-import { Temporal } from 'temporal-polyfill';
+// Not a Temporal polyfill: those ask Intl for the ISO calendar, whose parts Hermes mislabels on iOS.
+import { DateTime } from 'luxon';
 
 import type { CalendarDate, DateRange } from './calendar-date';
 
@@ -13,29 +14,26 @@ export interface TimeSpan {
   endsAt: string;
 }
 
-function inZone(epochMs: number, timeZone: string) {
-  return Temporal.Instant.fromEpochMilliseconds(epochMs).toZonedDateTimeISO(timeZone);
+function wallTimeAt(epochMs: number, zone: string): WallTime {
+  const iso = DateTime.fromMillis(epochMs, { zone }).toISO();
+  if (!iso) throw new RangeError(`There is no time ${epochMs} in the zone ${zone}`);
+  return { date: iso.slice(0, 10), time: iso.slice(11, 16) };
 }
 
 export function dateInZone(epochMs: number, timeZone: string): CalendarDate {
-  return inZone(epochMs, timeZone).toPlainDate().toString();
+  return wallTimeAt(epochMs, timeZone).date;
 }
 
 export function wallTimeOf(instant: string, timeZone: string): WallTime {
-  const zoned = inZone(Date.parse(instant), timeZone);
-  return {
-    date: zoned.toPlainDate().toString(),
-    time: zoned.toPlainTime().toString({ smallestUnit: 'minute' }),
-  };
+  return wallTimeAt(Date.parse(instant), timeZone);
 }
 
 /** Undefined for a time that the clocks skip. A time that they repeat is its first occurrence. */
-export function instantOf({ date, time }: WallTime, timeZone: string): string | undefined {
-  const typed = Temporal.PlainDateTime.from(`${date}T${time}`);
-  const zoned = typed.toZonedDateTime(timeZone);
-  return zoned.toPlainDateTime().equals(typed)
-    ? new Date(zoned.epochMilliseconds).toISOString()
-    : undefined;
+export function instantOf({ date, time }: WallTime, zone: string): string | undefined {
+  const zoned = DateTime.fromISO(`${date}T${time}`, { zone });
+  if (!zoned.toISO()?.startsWith(`${date}T${time}`)) return undefined;
+  const occurrences = zoned.getPossibleOffsets().map((occurrence) => occurrence.toMillis());
+  return new Date(Math.min(...occurrences)).toISOString();
 }
 
 /** The dates that a span touches. One that ends at midnight does not touch the next day. */
@@ -44,14 +42,4 @@ export function datesOfSpan({ startsAt, endsAt }: TimeSpan, timeZone: string): D
     startDate: dateInZone(Date.parse(startsAt), timeZone),
     endDate: dateInZone(Date.parse(endsAt) - 1, timeZone),
   };
-}
-
-/** The IANA name in its usual letter case, or undefined when there is no such zone. */
-export function readTimeZone(typed: string): string | undefined {
-  if (!/^[a-z][\w/+-]*$/i.test(typed)) return undefined;
-  try {
-    return inZone(0, typed).timeZoneId;
-  } catch {
-    return undefined;
-  }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { countryCodes } from '../countries';
-import { readTimeZone } from '../zoned-time';
+import { readTimeZone } from '../time-zones';
 import {
   calendarDate,
   email,

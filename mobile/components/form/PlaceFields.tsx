@@ -1,5 +1,5 @@
 import { countryCodes, countryName } from '@employee-leave/core/countries';
-import { getAllTimezones } from 'countries-and-timezones';
+import { timeZoneNames } from '@employee-leave/core/time-zones';
 
 import type { FieldBinding } from '@/hooks/useSchemaForm';
 
@@ -9,14 +9,9 @@ const countries = countryCodes
   .map((value) => ({ value, label: countryName(value) }))
   .sort((a, b) => a.label.localeCompare(b.label));
 
-// Hermes has no Intl.supportedValuesOf. Linked zones are kept, since people look for their own city.
-const timeZones = Object.keys(getAllTimezones({ deprecated: true }))
-  .filter((zone) =>
-    /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^UTC$/.test(
-      zone,
-    ),
-  )
-  .sort();
+const cityOrUtc =
+  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^UTC$/;
+const timeZones = timeZoneNames.filter((zone) => cityOrUtc.test(zone));
 
 export function TimeZoneField(field: FieldBinding<string>) {
   const zones = timeZones.includes(field.value) ? timeZones : [field.value, ...timeZones];

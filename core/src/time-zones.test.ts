@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+
+import { readTimeZone } from './time-zones';
+
+test.each([
+  ['Europe/London', 'Europe/London'],
+  ['america/new_york', 'America/New_York'],
+  ['africa/dar_es_salaam', 'Africa/Dar_es_Salaam'],
+  ['asia/kolkata', 'Asia/Kolkata'],
+  ['utc', 'UTC'],
+])('reads the zone %s', (typed, zone) => {
+  expect(readTimeZone(typed)).toBe(zone);
+});
+
+test.each(['', 'Mars/Olympus', '+01:00', 'T1200+0100', '2027-03-08T00:00Z'])(
+  '%j is no zone',
+  (typed) => {
+    expect(readTimeZone(typed)).toBeUndefined();
+  },
+);

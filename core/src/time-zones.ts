@@ -1,0 +1,16 @@
+import { getAllTimezones } from 'countries-and-timezones';
+
+/** Linked names too, since people look for their own city. Hermes has no Intl.supportedValuesOf. */
+export const timeZoneNames = Object.keys(getAllTimezones({ deprecated: true })).sort();
+
+/** The IANA name in its usual letter case, or undefined when there is no such zone. */
+export function readTimeZone(typed: string): string | undefined {
+  if (!/^[a-z][\w/+-]*$/i.test(typed)) return undefined;
+  try {
+    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
+    // Intl would turn Asia/Kolkata into its older name.
+    return timeZoneNames.find((name) => name.toLowerCase() === typed.toLowerCase()) ?? timeZone;
+  } catch {
+    return undefined;
+  }
+}
