@@ -1,4 +1,4 @@
-import { readTimeZone } from '@employee-leave/core/zoned-time';
+import { readTimeZone } from '@employee-leave/core/time-zones';
 
 import { createOrganisation, type Member } from '../lib/organisation';
 import type { RunningServer } from '../lib/server';
