@@ -1,6 +1,8 @@
 // @ts-expect-error The preset ships an empty declaration file.
 import nativewind from 'nativewind/preset';
+import { fontScale } from 'nativewind/theme';
 import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
 
 import { colors, COLUMN_WIDTH, fonts, typeScale } from './constants/theme';
 
@@ -23,9 +25,22 @@ const fontFamily = Object.fromEntries(
   Object.entries(fonts).map(([weight, family]) => [weight, [family, 'sans-serif']]),
 );
 
+const forPhone = ['ios', 'android'].includes(process.env.NATIVEWIND_OS ?? 'web');
+
+// `basis-[6rem]` is room for text, so a row wraps as the text grows. A phone's rem ignores its text size.
+const roomForText = plugin(({ matchUtilities }) =>
+  matchUtilities({
+    basis: (rems) => ({
+      flexBasis: forPhone ? String(fontScale(parseFloat(rems) * 16)) : rems,
+    }),
+  }),
+);
+
 export default {
   content: { relative: true, files: ['./{app,components}/**/*.tsx', '!./**/*.test.tsx'] },
   presets: [nativewind],
+  corePlugins: { flexBasis: false },
+  plugins: [roomForText],
   darkMode: 'class',
   theme: {
     colors,

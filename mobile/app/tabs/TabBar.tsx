@@ -40,7 +40,7 @@ function Tab({ name, active, waiting, onPress }: TabProps) {
       aria-label={waiting ? `${name}, ${waiting} waiting` : name}
       aria-selected={active}
       onPress={onPress}
-      className="min-w-11 grow basis-auto items-center gap-0.5 rounded-card py-1.5 active:opacity-60"
+      className="min-w-11 grow items-center gap-0.5 rounded-card py-1.5 active:opacity-60"
     >
       <View
         className={`h-9 w-11 items-center justify-center rounded-field ${active ? 'bg-violet-pale' : ''}`}
