@@ -4,7 +4,7 @@ import { expoCli } from '../lib/expo';
 import { Failure } from '../lib/failure';
 import { lanAddress } from '../lib/lan-address';
 import { mobileDir } from '../lib/paths';
-import { runNode } from '../lib/processes';
+import { endChildren, runNode } from '../lib/processes';
 import { serve } from '../lib/server';
 import { build } from './build';
 
@@ -36,6 +36,6 @@ export async function phone(expoArgs: string[]): Promise<void> {
     },
   });
   await Promise.race([metro, server.ended]);
-  // Metro takes Ctrl-C as a key press and ends alone. Exiting ends the other of the two.
-  process.exit(0);
+  // Metro takes Ctrl-C as a key press and ends alone.
+  await endChildren();
 }

@@ -36,7 +36,7 @@ export async function end(child: ChildProcess): Promise<number | null> {
   return (await once(child, 'exit'))[0];
 }
 
-const endChildren = () => Promise.all([...children].map(end));
+export const endChildren = () => Promise.all([...children].map(end));
 
 process.once('exit', endChildren);
 

@@ -16,10 +16,13 @@ export interface RunningServer {
 const stopWithParent = new URL('./stop-with-parent.js', import.meta.url).href;
 
 function spawnServer(cli: string, env: NodeJS.ProcessEnv) {
-  return spawnNode([`--import=${stopWithParent}`, cli, 'serve'], {
+  const server = spawnNode([`--import=${stopWithParent}`, cli, 'serve'], {
     env,
-    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });
+  // Not inherited: Node crashes on its way out if the terminal has closed by then.
+  server.stderr?.on('data', (output) => process.stderr.write(output));
+  return server;
 }
 
 function addressOf(server: ChildProcess): Promise<string> {
@@ -28,7 +31,7 @@ function addressOf(server: ChildProcess): Promise<string> {
       const address = /http:\/\/\S+:\d+/.exec(String(output));
       if (address) resolve(address[0]);
     });
-    server.once('exit', () => reject(new Failure('The server did not start')));
+    server.once('close', () => reject(new Failure('The server did not start')));
   });
 }
 
