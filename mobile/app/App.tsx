@@ -9,8 +9,9 @@ import { AccountProvider } from '@/components/providers/AccountProvider';
 import { KeyboardProvider } from '@/components/providers/KeyboardProvider';
 import { SavedDataProvider } from '@/components/providers/SavedDataProvider';
 import { Toast } from '@/components/ui/Toast';
-import { restoreSession, useSessionStore } from '@/hooks/auth/session';
+import { followOtherTabs, restoreSession, useSessionStore } from '@/hooks/auth/session';
 import { useFontsReady } from '@/hooks/useFontsReady';
+import { keepAppShell } from '@/utils/app-shell';
 import { isSecureContext } from '@/utils/secure-context';
 
 import { AuthNavigator } from './auth/AuthNavigator';
@@ -41,8 +42,11 @@ export function App() {
   const ready = useFontsReady() && restored;
 
   useEffect(() => void restoreSession(), []);
+  useEffect(() => followOtherTabs(), []);
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    keepAppShell();
   }, [ready]);
 
   return (

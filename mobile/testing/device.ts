@@ -1,10 +1,17 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { AppState } from 'react-native';
+import { AppState, BackHandler, Linking } from 'react-native';
 
 const keychain = new Map();
 const networkListeners = new Set();
 const appStateListeners = new Set();
+const linkListeners = new Set();
+const backListeners = new Set();
 let connected = true;
+
+const addingTo = (listeners) => (_event, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+};
 
 export const secureStore = {
   getItemAsync: async (key) => keychain.get(key) ?? null,
@@ -30,7 +37,7 @@ export const netInfo = {
   },
 };
 
-/** The phone around the app: its keychain, network and foreground. */
+/** The phone around the app: its keychain, network, foreground, links and back button. */
 export const device = {
   keychain,
   get connected() {
@@ -43,12 +50,18 @@ export const device = {
   setAppState(state) {
     appStateListeners.forEach((listener) => listener(state));
   },
+  openLink(url) {
+    linkListeners.forEach((listener) => listener({ url }));
+  },
+  /** As Android does it: the newest listener first, until one takes it. */
+  pressBack() {
+    return [...backListeners].reverse().some((listener) => listener());
+  },
   reset() {
     keychain.clear();
     connected = true;
-    AppState.addEventListener = (_event, listener) => {
-      appStateListeners.add(listener);
-      return { remove: () => appStateListeners.delete(listener) };
-    };
+    AppState.addEventListener = addingTo(appStateListeners);
+    Linking.addEventListener = addingTo(linkListeners);
+    BackHandler.addEventListener = addingTo(backListeners);
   },
 };

@@ -7,11 +7,13 @@ const options = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY
 
 // The keychain cannot be listed, so the keys in use are a secret of their own.
 async function storedKeys(): Promise<string[]> {
-  return JSON.parse((await SecureStore.getItemAsync(KEY_LIST, options)) ?? '[]');
+  // A damaged list must not stop every later write.
+  const list = await SecureStore.getItemAsync(KEY_LIST, options).catch(() => null);
+  return list?.match(/[\w.-]+/g) ?? [];
 }
 
 function storeKeys(keys: string[]) {
-  return SecureStore.setItemAsync(KEY_LIST, JSON.stringify(keys), options);
+  return SecureStore.setItemAsync(KEY_LIST, keys.join(' '), options);
 }
 
 /** Small secrets, kept in the keychain or keystore. */
@@ -30,4 +32,7 @@ export const secretStore = {
     await SecureStore.setItemAsync(key, value, options);
   },
   erase: (key: string) => SecureStore.deleteItemAsync(key, options),
+  // A phone runs one copy of the app, so there is nobody to wait for or to hear from.
+  exclusively: <Result>(_key: string, task: () => Promise<Result>) => task(),
+  onChangeElsewhere: (_key: string, _listener: () => void) => () => {},
 };

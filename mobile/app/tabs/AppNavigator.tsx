@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/hooks/auth/account';
+import { subscribeToLinks, useHeldNavigation } from '@/hooks/auth/held-navigation';
 
 import { ChoosePasswordScreen } from '../auth/ChoosePasswordScreen';
 import { containerProps, linkingFrom, screenLayout } from '../navigation-options';
@@ -48,9 +49,10 @@ declare global {
 }
 
 const Navigation = createStaticNavigation(AppStack);
-const linking = linkingFrom('Tabs');
+const linking = { ...linkingFrom('Tabs'), subscribe: subscribeToLinks };
 
 export function AppNavigator() {
+  useHeldNavigation();
   // Fetched now, the other screens open at once and without a connection.
   useEffect(() => void loadOnDemandScreens(), []);
   return <Navigation {...containerProps} linking={linking} />;

@@ -6,6 +6,11 @@ import { createQueryClient } from '@/hooks/api/query-client';
 import { savedDataOptions } from '@/hooks/api/saved-data';
 import { isCurrentSession, type Session } from '@/hooks/auth/session';
 
+function ConnectionWatch() {
+  useConnectionWatch();
+  return null;
+}
+
 /** A cache of its own for each session, so that nothing carries over to the next user. */
 export function SavedDataProvider({
   session,
@@ -16,9 +21,9 @@ export function SavedDataProvider({
 }) {
   const [client] = useState(createQueryClient);
   const [options] = useState(() => savedDataOptions(session, () => isCurrentSession(session)));
-  useConnectionWatch();
   return (
     <PersistQueryClientProvider client={client} persistOptions={options}>
+      <ConnectionWatch />
       {children}
     </PersistQueryClientProvider>
   );

@@ -1,19 +1,20 @@
 import type { SignedIn } from '@employee-leave/core/schemas/auth';
 import type { User } from '@employee-leave/core/schemas/people';
+import { z } from 'zod';
 import { create } from 'zustand';
 
+import { ApiError } from '@/hooks/api/api-error';
 import { wipeSavedData } from '@/hooks/api/saved-data';
 import { secretStore } from '@/utils/secret-store';
 
+import { preparePin } from './pin';
+import { readRecord, writeRecord } from './secret-record';
 import { loadServerAddress } from './server-address';
 
 const KEY = 'session';
 
-export interface Session {
-  server: string;
-  token: string;
-  userId: string;
-}
+const storedSession = z.object({ server: z.string(), token: z.string(), userId: z.string() });
+export type Session = z.infer<typeof storedSession>;
 
 interface SessionState {
   restored: boolean;
@@ -32,29 +33,61 @@ export const useSessionStore = create<SessionState>(() => ({
   session: null,
 }));
 
-export async function restoreSession() {
-  await secretStore.open();
-  const [server, saved] = await Promise.all([loadServerAddress(), secretStore.read(KEY)]);
-  const session: Session | null = saved ? JSON.parse(saved) : null;
+const orNull = () => null;
+const readSession = () => readRecord(KEY, storedSession).catch(orNull);
+
+async function takeUp(session: Session | null) {
+  useSessionStore.setState({ session, signedInAs: undefined, notice: undefined });
   // A sign-out that was cut short may have left saved data behind.
   if (!session) await wipeSavedData();
-  useSessionStore.setState({ restored: true, server: session?.server ?? server, session });
+}
+
+/** Never fails: a device that cannot give its session back starts at sign-in. */
+export async function restoreSession() {
+  const [server, session] = await Promise.all([
+    loadServerAddress().catch(orNull),
+    secretStore.open().then(readSession, orNull),
+  ]);
+  await takeUp(session);
+  useSessionStore.setState({ restored: true, server: session?.server ?? server });
+}
+
+/** Browser tabs share one session, so each follows a sign-in or sign-out in another. */
+export function followOtherTabs() {
+  return secretStore.onChangeElsewhere(KEY, async () => {
+    const session = await readSession();
+    if (session?.token !== useSessionStore.getState().session?.token) await takeUp(session);
+  });
 }
 
 export async function beginSession({ token, user }: SignedIn) {
   const { server } = useSessionStore.getState();
   if (!server) throw new Error('A session needs a server');
   const session = { server, token, userId: user.id };
-  await secretStore.write(KEY, JSON.stringify(session));
+  // A photo that was on its way at the last sign-out has reached the cache since.
+  await wipeSavedData();
+  try {
+    await preparePin(user.id);
+    await writeRecord(KEY, session);
+  } catch {
+    throw new ApiError('internal', 'This device could not store your sign-in. Check its storage.');
+  }
   useSessionStore.setState({ session, signedInAs: user, notice: undefined });
 }
 
 /** Forgets the session and all that it saved: guard posts share phones. */
 export async function endSession(notice?: string) {
+  const { session } = useSessionStore.getState();
+  if (!session) return;
   useSessionStore.setState({ session: null, signedInAs: undefined, notice });
-  await Promise.all([secretStore.erase(KEY), wipeSavedData()]);
+  const stored = await readSession();
+  // Another tab has signed in since, and what is stored is theirs.
+  if (stored && stored.token !== session.token) return takeUp(stored);
+  await Promise.all([secretStore.erase(KEY).catch(orNull), wipeSavedData()]);
 }
 
-export function isCurrentSession(session: Session): boolean {
-  return useSessionStore.getState().session?.token === session.token;
+/** Asks the store too, since a tab that slept has not yet heard what the others did. */
+export async function isCurrentSession({ token }: Session): Promise<boolean> {
+  const stored = await readSession();
+  return stored?.token === token && useSessionStore.getState().session?.token === token;
 }

@@ -10,10 +10,10 @@ export async function signOut(notice?: string) {
   await endSession(notice);
 }
 
-/** The session goes first: without a PIN, a surviving session would let anyone choose one. */
+/** The PIN goes first. If the app is killed then, the lock finds none and finishes the job. */
 export async function signOutAndErasePin(userId: string, notice?: string) {
+  await erasePin(userId).catch(() => undefined);
   await signOut(notice);
-  await erasePin(userId);
 }
 
 export function lockOut(userId: string): Promise<void> {

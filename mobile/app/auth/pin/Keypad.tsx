@@ -13,9 +13,8 @@ const rows = [
   ['', '0', DELETE_KEY],
 ];
 
-const keySize = 'min-h-16 w-[76px]';
-
-export function Keypad({ onKey }: { onKey: (key: string) => void }) {
+export function Keypad({ onKey, roomy }: { onKey: (key: string) => void; roomy: boolean }) {
+  const keySize = `w-[76px] ${roomy ? 'min-h-16' : 'min-h-12'}`;
   return (
     <View className="gap-2.5">
       {rows.map((row) => (

@@ -1,6 +1,6 @@
 import { asciiDigits } from '@employee-leave/core/digits';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Icon } from '@/components/ui/Icon';
@@ -12,6 +12,9 @@ import { haptics } from '@/utils/haptics';
 
 import { DELETE_KEY, Keypad } from './Keypad';
 import { useTypedKeys } from './useTypedKeys';
+
+/** On a shorter screen the icon gives way, so that the whole keypad shows. */
+const ROOMY_HEIGHT = 740;
 
 const centred = {
   flexGrow: 1,
@@ -59,13 +62,16 @@ export function PinEntry({ title, subtitle, error, onComplete, children }: Props
     enter('');
   }
   useTypedKeys(onKey);
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
 
   return (
     <ScrollView contentContainerStyle={{ ...centred, paddingBottom: useBottomClearance() }}>
-      <View className="mb-2 h-20 w-20 items-center justify-center rounded-bar bg-blue-tint">
-        <Icon name="lock-closed-outline" size={38} color={colors.blue.DEFAULT} />
-      </View>
-      <Heading size="display" tone="navy" className="text-center">
+      {roomy && (
+        <View className="mb-2 h-20 w-20 items-center justify-center rounded-bar bg-blue-tint">
+          <Icon name="lock-closed-outline" size={38} color={colors.blue.DEFAULT} />
+        </View>
+      )}
+      <Heading size={roomy ? 'display' : 'title'} tone="navy" className="text-center">
         {title}
       </Heading>
       <Text tone="soft" className="text-center">
@@ -87,7 +93,7 @@ export function PinEntry({ title, subtitle, error, onComplete, children }: Props
       <View className="min-h-9 max-w-full justify-center">
         <ErrorText message={failure ?? error} />
       </View>
-      <Keypad onKey={onKey} />
+      <Keypad onKey={onKey} roomy={roomy} />
       {children}
     </ScrollView>
   );

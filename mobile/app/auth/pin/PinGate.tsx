@@ -1,54 +1,61 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AwayCover } from '@/components/ui/AwayCover';
 import { Button } from '@/components/ui/Button';
 import { useMe } from '@/hooks/api/me';
-import { LockedContext, useLock } from '@/hooks/auth/lock';
-import { pinTriesLeft } from '@/hooks/auth/pin';
+import { AwayContext, LockedContext, useLock } from '@/hooks/auth/lock';
 import { signOut } from '@/hooks/auth/sign-out';
 
 import { ChoosePin } from './ChoosePin';
+import { LockWindow } from './LockWindow';
 import { VerifyPin } from './VerifyPin';
 
 function Lock({ userId, onUnlock }: { userId: string; onUnlock: () => void }) {
   const name = useMe().data?.fullName;
   const insets = useSafeAreaInsets();
-  const [hasPin, setHasPin] = useState<boolean>();
-  useEffect(() => {
-    void pinTriesLeft(userId).then((left) => setHasPin(left !== undefined));
-  }, [userId]);
-
   return (
-    <View className="absolute inset-0 bg-white" style={{ paddingTop: insets.top }}>
-      <StatusBar style="dark" />
-      {hasPin && (
-        <VerifyPin userId={userId} title="Enter your PIN" subtitle={name} onVerified={onUnlock} />
-      )}
-      {hasPin === false && (
-        <ChoosePin userId={userId} title="Choose a PIN" onSaved={onUnlock}>
-          <Button label="Sign out" variant="link" onPress={signOut} />
-        </ChoosePin>
-      )}
-    </View>
+    <LockWindow>
+      <View className="flex-1 bg-white" style={{ paddingTop: insets.top }}>
+        <StatusBar style="dark" />
+        <VerifyPin
+          userId={userId}
+          title="Enter your PIN"
+          subtitle={name}
+          onVerified={onUnlock}
+          setUp={
+            <ChoosePin userId={userId} title="Choose a PIN" onSaved={onUnlock}>
+              <Button label="Sign out" variant="link" onPress={signOut} />
+            </ChoosePin>
+          }
+        />
+      </View>
+    </LockWindow>
   );
 }
 
 /** The one place that enforces the lock. The app stays mounted beneath it, so nothing typed is lost. */
 export function PinGate({ userId, children }: { userId: string; children: ReactNode }) {
-  const { locked, unlock } = useLock();
+  const { locked, away, unlock } = useLock();
   return (
-    <LockedContext value={locked}>
-      <View
-        aria-hidden={locked}
-        collapsable={false}
-        className={`flex-1 ${locked ? 'invisible' : 'visible'}`}
-        style={{ pointerEvents: locked ? 'none' : 'auto' }}
-      >
-        {children}
-      </View>
+    <>
+      <LockedContext value={locked}>
+        <AwayContext value={away}>
+          {/* On phones `invisible` only clears the opacity, so touch and speech are shut off apart. */}
+          <View
+            aria-hidden={locked}
+            collapsable={false}
+            className={`flex-1 ${locked ? 'invisible' : 'visible'}`}
+            style={{ pointerEvents: locked ? 'none' : 'auto' }}
+          >
+            {children}
+          </View>
+          <AwayCover />
+        </AwayContext>
+      </LockedContext>
       {locked && <Lock userId={userId} onUnlock={unlock} />}
-    </LockedContext>
+    </>
   );
 }

@@ -1,35 +1,37 @@
-import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { checkPin, MAX_PIN_ATTEMPTS, pinTriesLeft } from '@/hooks/auth/pin';
+import { checkPin, MAX_PIN_ATTEMPTS } from '@/hooks/auth/pin';
 import { lockOut, signOutAndErasePin } from '@/hooks/auth/sign-out';
 import { haptics } from '@/utils/haptics';
 
 import { PinEntry } from './PinEntry';
+import { usePinStatus } from './usePinStatus';
 
 interface Props {
   userId: string;
   title: string;
   subtitle?: string;
   onVerified: () => void;
+  /** Shown instead, where a sign-in has left the PIN to be chosen. */
+  setUp?: ReactNode;
 }
 
 /** Asks for the saved PIN. The last wrong try ends the session. */
-export function VerifyPin({ userId, title, subtitle, onVerified }: Props) {
-  const [triesLeft, setTriesLeft] = useState(MAX_PIN_ATTEMPTS);
-
-  useEffect(() => {
-    void pinTriesLeft(userId).then((left = 0) => (left > 0 ? setTriesLeft(left) : lockOut(userId)));
-  }, [userId]);
+export function VerifyPin({ userId, title, subtitle, onVerified, setUp }: Props) {
+  const [status, setStatus] = usePinStatus(userId);
+  if (!status) return null;
+  if (status.awaitsChoice) return setUp;
 
   async function onComplete(pin: string) {
-    const check = await checkPin(userId, pin);
-    if (check.right) return onVerified();
+    const { right, triesLeft } = await checkPin(userId, pin);
+    if (right) return onVerified();
     haptics.failure();
-    if (check.triesLeft === 0) return lockOut(userId);
-    setTriesLeft(check.triesLeft);
+    if (triesLeft === 0) return lockOut(userId);
+    setStatus({ awaitsChoice: false, triesLeft });
   }
 
+  const { triesLeft } = status;
   const warning = `Wrong PIN. ${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
   return (
     <PinEntry
