@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { colors } from '@/constants/theme';
+import { useLocked } from '@/hooks/auth/lock';
 
 import { fieldBox } from './FieldFrame';
 import { OptionPicker } from './OptionPicker';
@@ -11,6 +12,8 @@ export function SelectControl<Value extends string>(props: SelectControlProps<Va
   return (
     <View className={`${fieldBox(props.labels)} justify-center`}>
       <OptionPicker
+        // Its dialog would stay above the lock, and closes with the picker that opened it.
+        key={String(useLocked())}
         {...props}
         style={{ color: props.value ? colors.ink.DEFAULT : colors.ink.faint }}
       />

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { colors } from '@/constants/theme';
+import { useLocked } from '@/hooks/auth/lock';
 import { announce } from '@/utils/announce';
 
 import { Icon } from './Icon';
@@ -9,9 +10,10 @@ import { Text } from './Text';
 
 /** An inline error, read out when it appears. */
 export function ErrorText({ message, id }: { message?: string; id?: string }) {
+  const locked = useLocked();
   useEffect(() => {
-    if (message) announce(message);
-  }, [message]);
+    if (message && !locked) announce(message);
+  }, [message, locked]);
 
   if (!message) return null;
   return (

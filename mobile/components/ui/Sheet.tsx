@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocked } from '@/hooks/auth/lock';
 
+import { AwayCover } from './AwayCover';
 import { IconButton } from './Button';
 import { Heading } from './Text';
 
@@ -21,12 +22,12 @@ export interface SheetProps {
 /** A bottom sheet for a menu or a question. */
 export function Sheet({ title, open, onClose, onDismiss, tall, children }: SheetProps) {
   const insets = useSafeAreaInsets();
-  // A modal is a window of its own, above the lock.
-  const locked = useLocked();
+  // A modal is a window of its own, above the lock, and would be seen fading out.
+  if (useLocked()) return null;
   return (
     <Modal
       aria-label={title}
-      visible={open && !locked}
+      visible={open}
       onRequestClose={onClose}
       onDismiss={onDismiss}
       animationType="fade"
@@ -69,6 +70,7 @@ export function Sheet({ title, open, onClose, onDismiss, tall, children }: Sheet
           )}
         </View>
       </View>
+      <AwayCover />
     </Modal>
   );
 }

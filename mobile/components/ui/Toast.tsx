@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { colors, floatingShadow } from '@/constants/theme';
+import { useLocked } from '@/hooks/auth/lock';
 import { announce } from '@/utils/announce';
 import { haptics } from '@/utils/haptics';
 
@@ -19,28 +20,29 @@ const useToast = create<{ toast?: { message: string; failed?: boolean } }>(() =>
 /** Confirms that a change went through: briefly on screen, aloud, and with a haptic. */
 export function confirmSuccess(message: string) {
   useToast.setState({ toast: { message } });
-  announce(message);
   haptics.success();
 }
 
 /** Tells of a failure whose own screen is no longer in view. */
 export function reportFailure(message: string) {
   useToast.setState({ toast: { message, failed: true } });
-  announce(message);
   haptics.failure();
 }
 
 export function Toast() {
   const { toast } = useToast();
   const insets = useSafeAreaInsets();
+  const locked = useLocked();
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || locked) return;
+    announce(toast.message);
     const shownMs = toast.failed ? FAILURE_SHOWN_MS : SHOWN_MS;
     const timer = setTimeout(() => useToast.setState({ toast: undefined }), shownMs);
     return () => clearTimeout(timer);
-  }, [toast]);
-  useEffect(() => () => useToast.setState({ toast: undefined }), []);
+  }, [toast, locked]);
+  // One left from the last session is not for this user.
+  useEffect(() => useToast.setState({ toast: undefined }), []);
 
   return (
     <View
