@@ -1,7 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { useOffline } from '@/hooks/api/connection';
-import { useSessionStore } from '@/hooks/auth/session';
 import type { Submission } from '@/hooks/useSchemaForm';
 
 interface Props {
@@ -13,8 +12,6 @@ interface Props {
 /** The form's button, under the reason that its last attempt failed. */
 export function SubmitButton({ form, label, disabled }: Props) {
   const offline = useOffline();
-  // Before sign-in nothing watches the connection, so trying is the only way to know.
-  const signedIn = useSessionStore((state) => state.session !== null);
   return (
     <>
       <ErrorText message={form.error} />
@@ -22,7 +19,7 @@ export function SubmitButton({ form, label, disabled }: Props) {
         label={form.canRetry ? 'Retry' : label}
         onPress={form.submit}
         busy={form.submitting}
-        disabled={disabled || (offline && signedIn)}
+        disabled={disabled || offline}
       />
     </>
   );

@@ -2,14 +2,12 @@ import { View } from 'react-native';
 
 import { colors } from '@/constants/theme';
 import { useOffline } from '@/hooks/api/connection';
-import { useSessionStore } from '@/hooks/auth/session';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function OfflineBanner() {
-  const signedIn = useSessionStore((state) => state.session !== null);
-  if (!useOffline() || !signedIn) return null;
+  if (!useOffline()) return null;
   return (
     <View
       role="alert"

@@ -10,6 +10,11 @@ export function useBalance(year: number, userId?: string) {
     queryFn: () => api.get<Balance>('/balance', { year, userId }),
     // An allowance is edited from these figures, so someone else's are never an old copy.
     gcTime: userId ? 0 : Infinity,
+    // It is always refreshed. `isStale` says whether the figure in hand needs a caveat meanwhile.
+    staleTime: 60_000,
+    refetchOnMount: 'always',
+    refetchOnWindowFocus: 'always',
+    refetchOnReconnect: 'always',
     meta: { saved: !userId },
   });
 }

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosRequestConfig } from 'axios';
 
 import { endSession, useSessionStore, type Session } from '@/hooks/auth/session';
 
@@ -16,29 +16,25 @@ http.interceptors.request.use((config) => {
   return config;
 });
 
-/** Whether a failed call belongs to the present session, and not to one that has since ended. */
-function sentByCurrentSession(error: unknown): boolean {
-  const { session } = useSessionStore.getState();
-  return (
-    !!session && isAxiosError(error) && error.config?.headers.Authorization === bearer(session)
-  );
-}
-
-/** Calls the server. Fails with an `ApiError`, and keeps the offline state and the session true. */
+/** Calls the server. Fails with an `ApiError`, after going offline or ending the session if due. */
 export async function call<Result>(config: AxiosRequestConfig): Promise<Result> {
+  const { session } = useSessionStore.getState();
   try {
     const { status, data } = await http.request<Result>(config);
     // A Wi-Fi login page answers every address with 200 and its own HTML.
     if (status !== 204 && typeof data !== 'object') {
       throw new ApiError('unreachable', 'The answer did not come from an Employee Leave server');
     }
-    onlineManager.setOnline(true);
     return data;
   } catch (thrown) {
     const error = toApiError(thrown);
-    if (error.code !== 'cancelled') onlineManager.setOnline(!error.isConnectionFailure);
-    if (error.code === 'unauthenticated' && sentByCurrentSession(thrown)) {
-      await endSession('Your session has ended. Sign in again.');
+    if (!config.method) error.request = { url: config.url, params: config.params };
+    // A late failure from a session that has ended says nothing about the present one.
+    if (session && session === useSessionStore.getState().session) {
+      if (error.isConnectionFailure) onlineManager.setOnline(false);
+      if (error.code === 'unauthenticated') {
+        await endSession('Your session has ended. Sign in again.');
+      }
     }
     throw error;
   }

@@ -94,7 +94,8 @@ export function useChange<Input, Result>(
   return useMutation<Result, ApiError, Input>({
     mutationFn: send,
     onSuccess,
-    onSettled: () => void queryClient.invalidateQueries(),
+    // An answer already on its way is from before the change, and must not count as the refresh.
+    onSettled: () => void queryClient.cancelQueries().then(() => queryClient.invalidateQueries()),
   });
 }
 

@@ -30,6 +30,7 @@ export function useBalanceCaveat(query: UseQueryResult): string | undefined {
     if (offline) return 'Nothing saved on this device yet';
     return query.error?.message ?? 'Loading…';
   }
-  if (!offline && !slow && !query.error) return undefined;
+  const outdated = query.isStale && query.isFetching;
+  if (!offline && !slow && !outdated && !query.error) return undefined;
   return `As of ${formatInstant(new Date(query.dataUpdatedAt).toISOString(), timeZone)}`;
 }
