@@ -2,6 +2,7 @@ import { exportApp } from '../lib/expo';
 import { webDir } from '../lib/paths';
 import { compressFolder } from './compress';
 import type { BuildPart } from './freshness';
+import { writeServiceWorker } from './service-worker';
 
 export const web: BuildPart = {
   output: 'dist/web',
@@ -16,7 +17,8 @@ export const web: BuildPart = {
   async make() {
     console.error('Building the web app');
     await exportApp(['web'], webDir);
-    // A step that adds or rewrites files goes here: compression must come last.
+    await writeServiceWorker(webDir);
+    // Compression must come last.
     await compressFolder(webDir);
   },
 };
