@@ -30,9 +30,7 @@ export function ChoosePin({ userId, title, onSaved, children }: Props) {
   return (
     <PinEntry
       title={first ? 'Confirm your PIN' : title}
-      subtitle={
-        first ? 'Enter the same 6 digits again' : '6 digits that unlock the app on this device'
-      }
+      subtitle={first ? 'Enter the same 6 digits again' : '6 digits to unlock this app'}
       error={mismatched ? 'The PINs did not match. Start again.' : undefined}
       onComplete={onComplete}
     >
