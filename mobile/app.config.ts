@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withMainActivity } from 'expo/config-plugins';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 
 declare const __filename: string;
@@ -62,4 +63,13 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app' },
 };
 
-export default config;
+// Android pictures the app before JavaScript can blank it, and shows that picture ahead of the lock.
+const NO_PICTURE = 'if (android.os.Build.VERSION.SDK_INT >= 33) setRecentsScreenshotEnabled(false)';
+
+export default withMainActivity(config, (project) => {
+  const activity = project.modResults;
+  if (!activity.contents.includes(NO_PICTURE)) {
+    activity.contents = activity.contents.replace(/super\.onCreate\(.*\)/, `$&\n    ${NO_PICTURE}`);
+  }
+  return project;
+});

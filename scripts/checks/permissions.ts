@@ -65,6 +65,7 @@ export async function checkPermissions(): Promise<void> {
   );
   assert.deepEqual(mergedPermissions(app + libraries), androidPermissions);
   assert.match(app, /android:allowBackup="false"/);
+  assert.match(readAll(copy, 'android/**/MainActivity.kt'), /setRecentsScreenshotEnabled\(false\)/);
 
   if (platform === 'all') {
     const plist = readAll(copy, 'ios/*/Info.plist');
