@@ -94,7 +94,7 @@ export function NewExchangeScreen() {
       />
       <NoteField
         label="Note (optional)"
-        hint="Your colleague and your approver see it"
+        hint="For your colleague and approver"
         {...field('note')}
       />
     </FormScreen>

@@ -38,7 +38,7 @@ export function UserList({ above, onOpen }: Props) {
           {above}
           <SearchField
             label="Search"
-            placeholder="Name, number or e-mail"
+            placeholder="Name or number"
             hint={offline && search ? 'Searching needs a connection' : undefined}
             value={text}
             onChange={setText}

@@ -40,9 +40,9 @@ export function OrganisationScreen() {
       submitDisabled={!form.hasUnsavedChanges}
     >
       <TextField label="Organisation name" autoComplete="off" {...form.field('name')} />
+      <WeekendField {...form.field('weekendDays')} />
       <TimeZoneField {...form.field('timeZone')} />
       <CountryField {...form.field('country')} />
-      <WeekendField {...form.field('weekendDays')} />
     </FormScreen>
   );
 }

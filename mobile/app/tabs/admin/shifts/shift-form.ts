@@ -16,10 +16,14 @@ export const emptyShift = {
   endsAt: '',
 };
 
+// A browser lets this be typed, and the day after it cannot be written as a date.
+const LAST_DATE = '9999-12-31';
+
 /** Unless one was picked, the first date on which the end time comes after the start. */
 export function endDateOf({ startDate, startsAt, endDate, endsAt }: typeof emptyShift): string {
   if (endDate || !startDate) return endDate;
-  return endsAt && endsAt <= startsAt ? addDays(startDate, 1) : startDate;
+  const overnight = endsAt !== '' && endsAt <= startsAt;
+  return overnight && startDate < LAST_DATE ? addDays(startDate, 1) : startDate;
 }
 
 const timeOfDay = (label: string) => z.iso.time(`${label} is required`);

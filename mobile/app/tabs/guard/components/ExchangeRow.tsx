@@ -2,7 +2,7 @@ import type { GuardExchange, ShiftSlot } from '@employee-leave/core/schemas/guar
 import { View } from 'react-native';
 
 import { PersonRow } from '@/components/ui/PersonRow';
-import { StatusPill } from '@/components/ui/Pill';
+import { Pill, StatusPill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/auth/account';
 import { formatShift } from '@/utils/time-formats';
@@ -34,14 +34,17 @@ export function ExchangeRow({ exchange }: { exchange: GuardExchange }) {
   const { me, org } = useAccount();
   const { requesterShift, colleagueShift, status, note, decisionNote } = exchange;
   const sent = exchange.requesterId === me.id;
+  const awaitsMe = !sent && status === 'AwaitingColleague';
   const describe = (shift: ShiftSlot) => ({ text: formatShift(shift, org), detail: shift.post });
   return (
     <View>
       <PersonRow
         person={sent ? exchange.colleague : exchange.requester}
-        trailing={<StatusPill status={status} />}
+        trailing={
+          awaitsMe ? <Pill tint="amber" label="Awaiting you" /> : <StatusPill status={status} />
+        }
       />
-      <View className="gap-2 px-3.5 pb-3.5">
+      <View className="gap-2.5 px-3.5 pb-3.5">
         <Line label="You give" {...describe(sent ? requesterShift : colleagueShift)} />
         <Line label="You take" {...describe(sent ? colleagueShift : requesterShift)} />
         {!!note && <Line label={sent ? 'Your note' : 'Their note'} text={note} />}
