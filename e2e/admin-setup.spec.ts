@@ -4,7 +4,8 @@ import { addDays } from '@employee-leave/core/calendar-date';
 
 import { comingWeek } from '../scripts/lib/dates';
 import { choosePin, connect, expect, expectAccessible, signIn, test } from './support';
-import { button, choose, confirm, fill, openSection, shown } from './support/controls';
+import { choose, confirm, fill, openSection } from './support/controls';
+import { button, shown } from './support/leave-screens';
 
 const password = 'a long walk to the gate';
 

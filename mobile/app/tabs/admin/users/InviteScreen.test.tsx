@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Share } from 'react-native';
+
+import { choose, openApp, press, type } from '@/testing/app-driver';
+import { colleague, employee, superior, user } from '@/testing/fixtures';
+import { SERVER, standIn } from '@/testing/stand-in';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const code = 'K7QM-2XWD-9HRT';
+
+async function invite() {
+  standIn.data.me = user(employee, { role: 'admin' });
+  standIn.data.users = [standIn.data.me, user(superior, { role: 'superior' })];
+  standIn.on('POST /admin/users', () => ({ user: user(colleague), code }));
+  await openApp();
+  await press(/^Administration/);
+  await press(/^Users/);
+  await press('Invite user');
+  await type('Full name', 'Imani Cole');
+  await type('E-mail', 'Imani@example.org ');
+  await type('Employee number', 'E-0013');
+  await choose('Superior', superior.id);
+  await type('Annual leave days in 2027', '12,5');
+  await press('Invite');
+  await screen.findByText(code);
+}
+
+test('the share sheet gets all that the invited person needs', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+  await invite();
+  expect(standIn.callsTo('POST /admin/users')[0].body).toMatchObject({
+    email: 'imani@example.org',
+    superiorId: superior.id,
+    entitledDays: 12.5,
+  });
+  await press('Share');
+  const [{ message }] = share.mock.lastCall;
+  for (const fact of [code, SERVER, 'imani@example.org', '7 days']) expect(message).toContain(fact);
+});
+
+test('leaving asks first until the code is really on the clipboard', async () => {
+  await invite();
+  setStringAsync.mockResolvedValueOnce(false).mockResolvedValueOnce(true);
+  await press('Copy');
+  expect(await screen.findByText(/could not be copied/)).toBeOnTheScreen();
+  await press('Done');
+  await press('Keep the code open');
+
+  await press('Copy');
+  expect(setStringAsync).toHaveBeenLastCalledWith(code);
+  await press('Done');
+  expect(await screen.findByRole('button', { name: 'Invite user' })).toBeOnTheScreen();
+  expect(screen.queryByText(code)).toBeNull();
+});
