@@ -12,7 +12,7 @@ import { ExchangeActions } from './ExchangeActions';
 function Line({ label, text, detail }: { label: string; text: string; detail?: string }) {
   return (
     <View accessible className="flex-row flex-wrap gap-x-2">
-      <Text size="small" tone="soft" className="w-[4.25rem]">
+      <Text size="small" tone="soft" className="basis-[4.25rem]">
         {label}
       </Text>
       <View className="shrink grow basis-[10rem]">
