@@ -8,6 +8,7 @@ import { end, spawnNode, succeeded } from './processes';
 export interface RunningServer {
   /** The origin, such as `http://127.0.0.1:41234`. */
   url: string;
+  child: ChildProcess;
   /** Runs another `employee-leave` command on the same data, and gives what it printed. */
   command(...args: string[]): Promise<string>;
   stop(): Promise<void>;
@@ -60,6 +61,7 @@ export async function startServer(
 
   return {
     url: await addressOf(child),
+    child,
     async command(...args) {
       const { stdout } = await promisify(execFile)(process.execPath, [cli, ...args], { env });
       return stdout.trim();
