@@ -70,7 +70,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   if (onRoute) app.addHook('onRoute', onRoute);
   readJsonBodies(app);
   requireSignIn(app, services);
-  await setSecurityHeaders(app);
+  setSecurityHeaders(app);
 
   const api = app.withTypeProvider<ZodTypeProvider>();
   await describeApi(api);

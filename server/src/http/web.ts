@@ -1,13 +1,14 @@
-import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply } from 'fastify';
+import helmet from 'helmet';
 import { extname } from 'node:path';
 
 const hashedFolders = /^(_expo\/static|assets)\//;
 
 /** The web build needs inline styles, and reads picked photos through blob: and data: addresses. */
-export async function setSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+export function setSecurityHeaders(app: FastifyInstance): void {
+  // Made once here; Fastify's plugin would work the policy out again for every call.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // The defaults include upgrade-insecure-requests, which breaks plain HTTP on a local network.
       useDefaults: false,
@@ -25,6 +26,9 @@ export async function setSecurityHeaders(app: FastifyInstance): Promise<void> {
     frameguard: { action: 'deny' },
     hsts: { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
 
 function sendWebFile(reply: FastifyReply, path: string): FastifyReply {
