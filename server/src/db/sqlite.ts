@@ -5,15 +5,14 @@ import {
   SqliteDialect,
   SqliteDriver,
   type DatabaseConnection,
-  type SqliteDatabase,
 } from 'kysely';
 import { chmodSync, existsSync, writeFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { withStatementCache } from './statements';
 import type { Db, Tables } from './tables';
 
 const BUSY_TIMEOUT_MS = 5000;
-const MAX_CACHED_STATEMENTS = 500;
 
 export function isSqliteUnavailable(error: unknown): boolean {
   return (
@@ -26,26 +25,6 @@ class ImmediateDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
-}
-
-// Kysely's driver prepares a statement for each query, which costs more than running it.
-function withStatementCache(file: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, Sqlite.Statement>();
-  return {
-    close: () => file.close(),
-    get inTransaction() {
-      return file.inTransaction;
-    },
-    prepare(sql) {
-      let statement = statements.get(sql);
-      if (!statement) {
-        if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-        statement = file.prepare(sql);
-        statements.set(sql, statement);
-      }
-      return statement;
-    },
-  };
 }
 
 // SQLite skips the busy timeout when two processes switch a new file to WAL together.
