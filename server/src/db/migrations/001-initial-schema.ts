@@ -119,6 +119,8 @@ export async function initialSchema(db: Db, engine: Engine): Promise<void> {
     create index "leaveHistory" on "leaveRequests" ("userId", "submittedAt", id, status, year);
     create index "leaveTallies" on "leaveRequests" ("userId", year, status, "leaveTypeId", halves);
     create index "leaveDates" on "leaveRequests" ("userId", status, "endDate", "startDate");
+    create index "leaveWaiting" on "leaveRequests" ("userId", "submittedAt", id)
+      where status = 'Pending';
     create index "leaveSplits" on "leaveRequests" ("splitId") where "splitId" is not null;
     create unique index "leaveRetries" on "leaveRequests" ("userId", "idempotencyKey", year)
       where "idempotencyKey" is not null;
