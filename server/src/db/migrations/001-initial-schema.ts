@@ -145,7 +145,8 @@ export async function initialSchema(db: Db, engine: Engine): Promise<void> {
       "deletedAt" ${text}
     );
     create index "shiftsByUser" on "guardShifts" ("userId", "endsAt");
-    create index "shiftsByOrg" on "guardShifts" ("orgId", "endsAt");
+    create index "shiftsByEnd" on "guardShifts" ("orgId", "endsAt", "startsAt");
+    create index "shiftsByStart" on "guardShifts" ("orgId", "startsAt", id);
 
     create table "guardExchanges" (
       id ${text} not null primary key,
