@@ -2,6 +2,7 @@ import { rangesOverlap, yearOf, type DateRange } from '@employee-leave/core/cale
 import { spansOverlap } from '@employee-leave/core/guard/clash';
 import type { Approval } from '@employee-leave/core/schemas/approvals';
 import { datesOfSpan, type TimeSpan } from '@employee-leave/core/zoned-time';
+import { sql } from 'kysely';
 
 import type { Session } from '../auth/sessions';
 import { prepared } from '../db/prepared';
@@ -27,7 +28,8 @@ const findTeamLeave = prepared((db, p: DateRange & { approverId: string }) =>
     .innerJoin('leaveRequests as r', 'r.userId', 'u.id')
     .select(['r.id', 'userId', 'fullName', 'employeeNo', 'startDate', 'endDate', 'halfDay'])
     .where('u.superiorId', '=', p.approverId)
-    .where('status', '=', 'Approved')
+    // With a bound status, SQLite plans again on each call in case leaveWaiting applies.
+    .where('status', '=', sql.lit('Approved'))
     .where('endDate', '>=', p.startDate)
     .where('startDate', '<=', p.endDate)
     .orderBy('startDate')
