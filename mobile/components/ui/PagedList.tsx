@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useOffline } from '@/hooks/api/connection';
@@ -23,15 +24,25 @@ interface Props<Item> {
 // The rows are virtualised, so each draws its own stretch of the card.
 const cardSides = 'border-x border-line bg-white';
 
+/** Under a screen that it opened, a list keeps the reader's place; on another tab it need not. */
+function useOnAnotherTab(): boolean {
+  const { key } = useRoute();
+  return useNavigationState(
+    ({ type, routes, index }) => type === 'tab' && routes[index]?.key !== key,
+  );
+}
+
 /** One card of rows that loads as it scrolls, with its loading, empty, error and offline states. */
 export function PagedList<Item extends { id: string }>(props: Props<Item>) {
   const { list, renderItem, empty, above, cardHeader } = props;
-  const { query, items } = list;
+  const { query, items, shorten } = list;
   const offline = useOffline();
+  const left = useOnAnotherTab();
+  useEffect(() => (left ? undefined : shorten), [left, shorten]);
 
   function loadMore() {
     // Joining a refresh instead of cancelling it keeps the rows above up to date.
-    if (query.hasNextPage && !offline) void query.fetchNextPage({ cancelRefetch: false });
+    if (query.hasNextPage && !offline && !left) void query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (

@@ -5,15 +5,18 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
+  hashKey,
+  type InfiniteData,
   type QueryKey,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useCallback, useContext, useMemo } from 'react';
 
 import type { ApiError } from './api-error';
 import { api } from './client';
 
 const UNSAVED_LIFETIME_MS = 5 * 60_000;
+const PAGES_KEPT = 2;
 
 /** False under a screen that another covers. Its queries rest, and refresh when it returns. */
 export const ScreenInViewContext = createContext(true);
@@ -37,6 +40,21 @@ export function listKey({ key, url, params = {} }: Pick<PagedOptions, 'key' | 'u
   return [key, 'list', url, params];
 }
 
+/** Gives a function that drops a list's later pages, since each refresh fetches all that it holds. */
+function useShorten(queryKey: QueryKey) {
+  const queryClient = useQueryClient();
+  const hash = hashKey(queryKey);
+  return useCallback(() => {
+    const list = queryClient.getQueryCache().get<InfiniteData<unknown>>(hash);
+    const data = list?.state.data;
+    if (!data || data.pages.length <= PAGES_KEPT) return;
+    const pages = data.pages.slice(0, PAGES_KEPT);
+    // A refresh under way would bring the dropped pages back.
+    void list.cancel({ revert: true });
+    list.setState({ data: { pages, pageParams: data.pageParams.slice(0, PAGES_KEPT) } });
+  }, [queryClient, hash]);
+}
+
 /** A list that loads a page at a time. `items` holds the pages so far. */
 export function usePagedQuery<Result extends Page<unknown>>(options: PagedOptions) {
   const { url, params, saved, enabled, keepWhileLoading } = options;
@@ -53,7 +71,8 @@ export function usePagedQuery<Result extends Page<unknown>>(options: PagedOption
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page): Result['items'] => page.items) ?? [], [pages]);
-  return { query, items: items as Result['items'], firstPage: pages?.[0] };
+  const shorten = useShorten(listKey(options));
+  return { query, items: items as Result['items'], firstPage: pages?.[0], shorten };
 }
 
 export type PagedQuery<Item> = Omit<ReturnType<typeof usePagedQuery<Page<Item>>>, 'firstPage'>;
