@@ -1,4 +1,4 @@
-import closeWithGrace from 'close-with-grace';
+import closeWithGrace, { type AllEvents } from 'close-with-grace';
 import type { FastifyInstance } from 'fastify';
 import { isIPv6, type AddressInfo } from 'node:net';
 
@@ -10,6 +10,9 @@ import { issueSetupCode } from '../org/setup';
 import type { Settings } from '../settings';
 
 const SHUTDOWN_GRACE_MS = 20_000;
+
+// A process that listens for these runs the faulty instruction again for ever, instead of ending.
+const crashSignals: AllEvents[] = ['SIGSEGV', 'SIGBUS', 'SIGFPE', 'SIGILL', 'SIGTRAP', 'SIGABRT'];
 
 function listenFailure(cause: NodeJS.ErrnoException, { host, port }: Settings): Error {
   const reasons: Record<string, string> = {
@@ -40,7 +43,7 @@ export async function serve(settings: Settings, webRoot: string): Promise<void> 
     await stop();
     throw listenFailure(error, settings);
   });
-  closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
+  closeWithGrace({ delay: SHUTDOWN_GRACE_MS, skip: crashSignals }, async ({ err }) => {
     if (err) console.error(err);
     await stop();
   });
