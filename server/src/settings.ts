@@ -29,6 +29,11 @@ const variables = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
+    // Such a password would be read as a port and a path, and then be quoted in an error.
+    .refine(
+      (url) => !/^\w+:\/\/[^@/]*:[^@]*[/?#][^@]*@/.test(url),
+      'must percent-encode any /, ?, # or @ in its user name and password',
+    )
     .optional(),
   TRUST_PROXY: z
     .string()

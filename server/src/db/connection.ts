@@ -2,7 +2,7 @@ import { chmodSync, existsSync, mkdirSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { DatabaseUnavailable } from './engine';
-import { migrate } from './migrate';
+import { migrate, NewerDatabase } from './migrate';
 import { openSqlite } from './sqlite';
 import type { Db } from './tables';
 
@@ -22,28 +22,39 @@ export function requireExistingDatabase({ dataDir, databaseUrl }: DatabaseLocati
 }
 
 async function openInFolder(dataDir: string): Promise<Db> {
-  try {
-    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    // A folder that holds other things is not ours to close.
-    if (readdirSync(dataDir).length === 0) chmodSync(dataDir, 0o700);
-    return await openSqlite(sqlitePath(dataDir));
-  } catch (cause) {
-    const reason = cause instanceof Error ? cause.message : String(cause);
-    throw new Error(`Cannot keep data in DATA_DIR ${dataDir}: ${reason}`, { cause });
-  }
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // A folder that holds other things is not ours to close.
+  if (readdirSync(dataDir).length === 0) chmodSync(dataDir, 0o700);
+  const db = await openSqlite(sqlitePath(dataDir));
+  await migrate(db).catch(async (error) => {
+    await db.destroy();
+    throw error;
+  });
+  return db;
 }
 
-/** Opens the database and brings its schema up to date. */
-export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Db> {
-  const db = databaseUrl
-    ? (await import('./postgres')).openPostgres(databaseUrl)
-    : await openInFolder(dataDir);
+async function openAtUrl(databaseUrl: string): Promise<Db> {
+  const { openPostgres, requireUnicode } = await import('./postgres');
+  // A migration, or the wait for another process's, may take far longer than any call.
+  const unhurried = openPostgres(databaseUrl, { timeLimits: false });
   try {
-    await migrate(db);
-    return db;
+    await requireUnicode(unhurried);
+    await migrate(unhurried);
+  } finally {
+    await unhurried.destroy();
+  }
+  return openPostgres(databaseUrl);
+}
+
+/** Opens the database and brings its schema up to date. A failure names the setting to look at. */
+export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Db> {
+  try {
+    return await (databaseUrl ? openAtUrl(databaseUrl) : openInFolder(dataDir));
   } catch (cause) {
-    await db.destroy();
-    if (!(cause instanceof DatabaseUnavailable)) throw cause;
-    throw new Error(`Cannot reach the database in DATABASE_URL: ${cause.message}`, { cause });
+    if (!(cause instanceof Error) || cause instanceof NewerDatabase) throw cause;
+    const failure = databaseUrl
+      ? `${cause instanceof DatabaseUnavailable ? 'reach' : 'use'} the database in DATABASE_URL`
+      : `keep data in DATA_DIR ${dataDir}`;
+    throw new Error(`Cannot ${failure}: ${cause.message}`, { cause });
   }
 }

@@ -9,6 +9,8 @@ export type Migration = (db: Db, engine: Engine) => Promise<void>;
 /** Append only: a database's version is the number of these that it has run. */
 export const migrations: readonly Migration[] = [initialSchema];
 
+export class NewerDatabase extends Error {}
+
 const POSTGRES_LOCK_KEY = 4_120_771;
 
 /**
@@ -24,7 +26,7 @@ export async function migrate(database: Db, known = migrations): Promise<void> {
     await sql`create table if not exists migrations (version integer primary key)`.execute(db);
     const done = (await db.selectFrom('migrations').select('version').execute()).length;
     if (done > known.length) {
-      throw new Error(
+      throw new NewerDatabase(
         `This database belongs to a newer release of Employee Leave (schema ${done}; this one knows ${known.length}). Upgrade the server.`,
       );
     }

@@ -1,14 +1,31 @@
-import { Kysely, PostgresDialect, PostgresDriver, type DatabaseConnection } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  PostgresDriver,
+  sql,
+  type DatabaseConnection,
+} from 'kysely';
+import { Socket } from 'node:net';
 import pg from 'pg';
 
 import { DatabaseUnavailable } from './engine';
 import type { Db, Tables } from './tables';
 
 // The app gives up on a call after 15 seconds, and should hear of the outage before that.
-const CONNECT_TIMEOUT_MS = 10_000;
+const WAIT_LIMIT_MS = 10_000;
+const SILENCE_LIMIT_MS = 12_000;
+// Shorter than the wait, so that those queued behind a process that froze with a lock get through.
+const STALL_LIMIT_MS = 5000;
 
-// SQLSTATE classes: connection, resources, shutdown, system; and a standby after a failover.
-const outageCodes = /^(08|53|57|58|25006)/;
+// The locks rely on each statement seeing the latest commits, whatever the database's default.
+const begin = 'begin isolation level read committed';
+// Set for each transaction, since a pooler in between may refuse or share a connection's settings.
+const beginWithLimits = `${begin}; set local statement_timeout = ${WAIT_LIMIT_MS}; set local idle_in_transaction_session_timeout = ${STALL_LIMIT_MS}`;
+
+// SQLSTATE classes: connection, resources, shutdown or timeout, system; a standby after a failover;
+// and a stalled transaction.
+const outageCodes = /^(08|53|57|58|25006|25P03)/;
 
 function unavailable(cause: unknown): never {
   // Node reports a host with several addresses as one error without a message.
@@ -37,13 +54,34 @@ class OutageAwareDriver extends PostgresDriver {
   }
 }
 
-export function openPostgres(connectionString: string): Db {
+/**
+ * TCP takes a quarter of an hour to give up on a peer that vanished. pg's `query_timeout` would not
+ * do: it returns the connection to the pool with the query still running.
+ */
+function impatientSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(SILENCE_LIMIT_MS, () => socket.destroy(new Error('it does not answer')));
+}
+
+/** In another encoding, names in most scripts would be refused one by one, long after the start. */
+export async function requireUnicode(db: Db): Promise<void> {
+  const { rows } = await sql<{ server_encoding: string }>`show server_encoding`.execute(db);
+  const encoding = rows[0]?.server_encoding;
+  // SQL_ASCII stores the bytes as they come.
+  if (encoding === 'UTF8' || encoding === 'SQL_ASCII') return;
+  throw new Error(`its encoding is ${encoding}. Create it with the encoding UTF8.`);
+}
+
+export function openPostgres(connectionString: string, { timeLimits = true } = {}): Db {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     connectionString,
     types,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    connectionTimeoutMillis: WAIT_LIMIT_MS,
+    // An unused connection is closed before its silence could count against it.
+    idleTimeoutMillis: WAIT_LIMIT_MS,
+    stream: timeLimits ? impatientSocket : undefined,
     keepAlive: true,
   });
 
@@ -52,7 +90,11 @@ export function openPostgres(connectionString: string): Db {
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
+  const driver = new OutageAwareDriver({ pool });
+  driver.beginTransaction = async (connection) => {
+    await connection.executeQuery(CompiledQuery.raw(timeLimits ? beginWithLimits : begin));
+  };
   const dialect = new PostgresDialect({ pool });
-  dialect.createDriver = () => new OutageAwareDriver({ pool });
+  dialect.createDriver = () => driver;
   return new Kysely<Tables>({ dialect });
 }

@@ -16,7 +16,8 @@ const BUSY_TIMEOUT_MS = 5000;
 
 export function isSqliteUnavailable(error: unknown): boolean {
   return (
-    error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|IOERR|FULL|CANTOPEN)/.test(error.code)
+    error instanceof Sqlite.SqliteError &&
+    /^SQLITE_(BUSY|IOERR|FULL|CANTOPEN|READONLY)/.test(error.code)
   );
 }
 
