@@ -19,10 +19,16 @@ function labelOf(key: PropertyKey | undefined): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
+// Any other name that a caller sent is not fit to show.
+const isPlainName = (key: string) => /^[\w-]{1,50}$/.test(key);
+
 // Zod asks for this wording only where the schema has none of its own.
 const plainWording: z.core.$ZodErrorMap = (issue) => {
   const label = labelOf(issue.path?.findLast((key) => typeof key === 'string'));
-  if (issue.code === 'unrecognized_keys') return `The field "${issue.keys[0]}" cannot be set here`;
+  if (issue.code === 'unrecognized_keys') {
+    const key = issue.keys.find(isPlainName);
+    return key ? `The field "${key}" cannot be set here` : 'An unknown field cannot be set here';
+  }
   if (issue.input === undefined) return `${label} is required`;
   if (issue.code === 'invalid_value') return `${label} must be ${issue.values.join(' or ')}`;
   const expected = issue.code === 'invalid_type' && expectations[issue.expected];
@@ -35,7 +41,8 @@ export const unknownAddress: Problem = {
 };
 
 function problemOf(issue: z.core.$ZodIssue, part: string | undefined): Problem {
-  const path = issue.code === 'unrecognized_keys' ? [...issue.path, issue.keys[0]] : issue.path;
+  const unknownKey = issue.code === 'unrecognized_keys' ? issue.keys.find(isPlainName) : undefined;
+  const path = [...issue.path, unknownKey];
   const field = path.filter((key) => typeof key === 'string').join('.') || undefined;
   if (part === 'params' && field === 'id') return unknownAddress;
   return { code: 'invalid', message: issue.message, field };
