@@ -1,80 +1,86 @@
 import { addDays } from '@employee-leave/core/calendar-date';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
+import { startSite } from './operations/testing/site';
 import { answer, approve, cancel, idsOf, offer, reject, startTeam } from './testing/organisation';
 import { ok, tally } from './testing/server';
 
 const fifty = (call) => Array.from({ length: 50 }, (_, index) => call(index));
 const monday = (week) => addDays('2027-03-08', week * 7);
 
-test('50 simultaneous submits never overspend', async () => {
-  const { employee, ask } = await startTeam();
-  const submits = fifty((index) => ask(employee, addDays(monday(index >> 1), index % 2)));
-  expect(await tally(submits)).toEqual({ 201: 12, '422 insufficient_balance': 38 });
-  expect(await employee.read('/balance')).toMatchObject({ remaining: 12, reserved: 12 });
-});
-
-test('50 simultaneous submits never overlap', async () => {
-  const { employee, ask } = await startTeam();
-  const submits = fifty((index) =>
-    ask(employee, addDays('2027-03-12', -(index % 5)), '2027-03-12'),
-  );
-  expect(await tally(submits)).toEqual({ 201: 1, '409 overlap': 49 });
-});
-
-test('50 simultaneous approvals, rejections and cancels end a request once', async () => {
-  const { employee, superior, file } = await startTeam();
-  const request = await file(employee, '2027-03-08', '2027-03-12');
-  const calls = fifty((i) =>
-    i % 3 ? [approve, reject][i % 2](superior, request) : cancel(employee, request),
-  );
-  expect(await tally(calls)).toEqual({ 200: 1, '409 already_decided': 49 });
-  const winner = (await Promise.all(calls)).find(({ status }) => status === 200);
-  expect(await employee.read(`/leave-requests/${request.id}`)).toEqual(winner.body);
-});
-
-test('simultaneous approvals stop at an allowance that was cut', async () => {
-  const { employee, superior, allow, file } = await startTeam();
-  const requests = [];
-  for (let week = 0; week < 12; week += 1) requests.push(await file(employee, monday(week)));
-  await allow(employee, 2027, 5);
-  expect(await tally(requests.map((request) => approve(superior, request)))).toEqual({
-    200: 5,
-    '422 insufficient_balance': 7,
+describe.for([
+  ['one process', () => startTeam()],
+  ['two processes', () => startSite({ processes: 2 })],
+])('in %s', ([, start]) => {
+  test('50 simultaneous submits never overspend', async () => {
+    const { employee, ask } = await start();
+    const submits = fifty((index) => ask(employee, addDays(monday(index >> 1), index % 2)));
+    expect(await tally(submits)).toEqual({ 201: 12, '422 insufficient_balance': 38 });
+    expect(await employee.read('/balance')).toMatchObject({ remaining: 12, reserved: 12 });
   });
-});
 
-test('50 simultaneous exchanges for one shift leave one open', async () => {
-  const { employee, colleague, addShift } = await startTeam();
-  const wanted = await addShift(colleague, '2027-03-05T08:00:00Z');
-  const own = await Promise.all(fifty((week) => addShift(employee, `${monday(week)}T08:00:00Z`)));
-  // The shift is asked for by half of them and offered by the rest.
-  const calls = fifty((i) =>
-    i % 2 ? offer(employee, own[i], wanted) : offer(colleague, wanted, own[i]),
-  );
-  const counts = await tally(calls);
-  expect(counts).toEqual({
-    201: 1,
-    '409 shift_in_exchange colleagueShiftId': expect.any(Number),
-    '409 shift_in_exchange requesterShiftId': expect.any(Number),
+  test('50 simultaneous submits never overlap', async () => {
+    const { employee, ask } = await start();
+    const submits = fifty((index) =>
+      ask(employee, addDays('2027-03-12', -(index % 5)), '2027-03-12'),
+    );
+    expect(await tally(submits)).toEqual({ 201: 1, '409 overlap': 49 });
   });
-});
 
-test('50 simultaneous approvals of an exchange swap once', async () => {
-  const { employee, colleague, superior, addShift } = await startTeam();
-  const given = await addShift(employee, '2027-03-08T08:00:00Z');
-  const taken = await addShift(colleague, '2027-03-09T08:00:00Z');
-  const exchange = await ok(offer(employee, given, taken));
-  await ok(answer(colleague, exchange));
-  const approvals = fifty(() => approve(superior, exchange));
-  expect(await tally(approvals)).toEqual({ 200: 1, '409 already_decided': 49 });
-  expect(idsOf(await employee.read('/guard-shifts'))).toEqual([taken.id]);
-  expect(idsOf(await colleague.read('/guard-shifts'))).toEqual([given.id]);
-});
+  test('50 simultaneous approvals, rejections and cancels end a request once', async () => {
+    const { employee, superior, file } = await start();
+    const request = await file(employee, '2027-03-08', '2027-03-12');
+    const calls = fifty((i) =>
+      i % 3 ? [approve, reject][i % 2](superior, request) : cancel(employee, request),
+    );
+    expect(await tally(calls)).toEqual({ 200: 1, '409 already_decided': 49 });
+    const winner = (await Promise.all(calls)).find(({ status }) => status === 200);
+    expect(await employee.read(`/leave-requests/${request.id}`)).toEqual(winner.body);
+  });
 
-test('50 simultaneous assignments give one person one shift at a time', async () => {
-  const { admin, employee, shiftForm } = await startTeam();
-  const form = shiftForm(employee, '2027-03-08T08:00:00Z');
-  const assignments = fifty(() => admin.post('/admin/guard-shifts', form));
-  expect(await tally(assignments)).toEqual({ 201: 1, '409 shift_clash': 49 });
+  test('simultaneous approvals stop at an allowance that was cut', async () => {
+    const { employee, superior, allow, file } = await start();
+    const requests = [];
+    for (let week = 0; week < 12; week += 1) requests.push(await file(employee, monday(week)));
+    await allow(employee, 2027, 5);
+    expect(await tally(requests.map((request) => approve(superior, request)))).toEqual({
+      200: 5,
+      '422 insufficient_balance': 7,
+    });
+  });
+
+  test('50 simultaneous exchanges for one shift leave one open', async () => {
+    const { employee, colleague, addShift } = await start();
+    const wanted = await addShift(colleague, '2027-03-05T08:00:00Z');
+    const own = await Promise.all(fifty((week) => addShift(employee, `${monday(week)}T08:00:00Z`)));
+    // The shift is asked for by half of them and offered by the rest.
+    const calls = fifty((i) =>
+      i % 2 ? offer(employee, own[i], wanted) : offer(colleague, wanted, own[i]),
+    );
+    const counts = await tally(calls);
+    expect(counts).toEqual({
+      201: 1,
+      '409 shift_in_exchange colleagueShiftId': expect.any(Number),
+      '409 shift_in_exchange requesterShiftId': expect.any(Number),
+    });
+  });
+
+  test('50 simultaneous approvals of an exchange swap once', async () => {
+    const { employee, colleague, superior, addShift } = await start();
+    const given = await addShift(employee, '2027-03-08T08:00:00Z');
+    const taken = await addShift(colleague, '2027-03-09T08:00:00Z');
+    const exchange = await ok(offer(employee, given, taken));
+    await ok(answer(colleague, exchange));
+    const approvals = fifty(() => approve(superior, exchange));
+    expect(await tally(approvals)).toEqual({ 200: 1, '409 already_decided': 49 });
+    expect(idsOf(await employee.read('/guard-shifts'))).toEqual([taken.id]);
+    expect(idsOf(await colleague.read('/guard-shifts'))).toEqual([given.id]);
+  });
+
+  test('50 simultaneous assignments give one person one shift at a time', async () => {
+    const { admin, employee, shiftForm } = await start();
+    const form = shiftForm(employee, '2027-03-08T08:00:00Z');
+    const assignments = fifty(() => admin.post('/admin/guard-shifts', form));
+    expect(await tally(assignments)).toEqual({ 201: 1, '409 shift_clash': 49 });
+  });
 });

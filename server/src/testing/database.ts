@@ -15,7 +15,7 @@ export function temporaryFolder() {
   return folder;
 }
 
-async function runOnPostgres(statement: string) {
+export async function runOnPostgres(statement: string) {
   const client = new pg.Client(postgresUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());

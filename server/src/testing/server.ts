@@ -11,6 +11,25 @@ export type TestServer = Awaited<ReturnType<typeof startServer>>;
 export type Client = ReturnType<TestServer['client']>;
 export type Answer = Awaited<ReturnType<Client['get']>>;
 
+/** One caller's verbs, whether calls are injected or sent to a process. */
+export function clientOver<Result>(
+  send: (method: string, url: string, body?: unknown, extra?: InjectOptions) => Promise<Result>,
+  token?: string,
+) {
+  const verb = (method: string) => (url: string, body?: unknown, extra?: InjectOptions) =>
+    send(method, url, body, extra);
+  return {
+    token,
+    send,
+    get: verb('GET'),
+    post: verb('POST'),
+    put: verb('PUT'),
+    patch: verb('PATCH'),
+    delete: verb('DELETE'),
+    read: (url: string) => ok(send('GET', url)),
+  };
+}
+
 /** The real app on a database of its own, with a clock that moves only when told to. */
 export async function startServer(options: Partial<AppOptions> = {}) {
   let nowMs = Date.parse(START);
@@ -36,18 +55,7 @@ export async function startServer(options: Partial<AppOptions> = {}) {
         body: isJson ? response.json() : response.body,
       };
     }
-    const verb = (method: string) => (url: string, body?: unknown, extra?: InjectOptions) =>
-      send(method, url, body, extra);
-    return {
-      token,
-      send,
-      get: verb('GET'),
-      post: verb('POST'),
-      put: verb('PUT'),
-      patch: verb('PATCH'),
-      delete: verb('DELETE'),
-      read: (url: string) => ok(send('GET', url)),
-    };
+    return clientOver(send, token);
   }
 
   return {

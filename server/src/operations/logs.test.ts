@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+
+import { engineOf } from '../db/engine';
+import { openTestDatabase } from '../testing/database';
+import { PASSWORD, reject } from '../testing/organisation';
+import { ok, outcome } from '../testing/server';
+import { startSite } from './testing/site';
+
+/** Makes each write to a table fail. PostgreSQL's error then quotes the whole row. */
+async function breakTable(db, table) {
+  const statements =
+    engineOf(db) === 'sqlite'
+      ? ['insert', 'update'].map(
+          (write) =>
+            `create trigger "${write} ${table}" before ${write} on "${table}" begin select raise(abort, 'Broken: ' || new.${table === 'sessions' ? '"tokenHash"' : 'reason'}); end`,
+        )
+      : [
+          `create or replace function broken() returns trigger language plpgsql as $$ begin raise 'Broken: %', new; end $$`,
+          `create trigger broken before insert or update on "${table}" for each row execute function broken()`,
+        ];
+  for (const statement of statements) await sql.raw(statement).execute(db);
+}
+
+test('the log names the calls that failed, and holds nothing that was sent or stored', async () => {
+  const { admin, employee, superior, ask, file, server, servers, location } = await startSite();
+  const signIn = (form) => outcome(server.nobody.post('/auth/sign-in', form));
+  const reason = 'Seeing a cardiologist\n    at the clinic';
+  const request = await file(employee, '2027-03-08', '2027-03-08', { reason });
+  const { code } = await ok(admin.post(`/admin/users/${superior.id}/code`));
+  expect(await signIn({ email: admin.email, password: 'mistyped password' })).toMatch(/^401/);
+  expect(await outcome(employee.get(`/nowhere?token=${employee.token}`))).toMatch(/^404/);
+  expect(await outcome(employee.patch('/me', Buffer.from(`{"${reason}`)))).toMatch(/^400/);
+
+  const db = await openTestDatabase(location);
+  for (const table of ['leaveRequests', 'sessions']) await breakTable(db, table);
+  expect([
+    await outcome(ask(employee, '2027-03-09', '2027-03-09', { reason })),
+    await outcome(reject(superior, request, 'A private note')),
+    await signIn({ email: admin.email, password: PASSWORD }),
+    await signIn({ email: superior.email, code }),
+  ]).toEqual(Array(4).fill('500 internal'));
+
+  const { stdout, stderr } = await servers[0].end('SIGTERM');
+  expect(stdout).toMatch(/^Employee Leave is running at \S+\nSet-up code: \S+\n$/);
+  expect(stderr.match(/^\S.* failed/gm)).toEqual([
+    'POST /leave-requests failed',
+    'POST /approvals/:id/decision failed',
+    'POST /auth/sign-in failed',
+    'POST /auth/sign-in failed',
+  ]);
+  const tokens = [admin, employee, superior].map(({ token }) => token);
+  const sent = ['cardiologist', 'clinic', 'private', 'mistyped', 'Broken', '@example.org'];
+  for (const secret of [...tokens, ...sent, code, PASSWORD]) expect(stderr).not.toContain(secret);
+});
