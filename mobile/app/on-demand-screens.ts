@@ -2,6 +2,9 @@
 
 export { CreateOrganisationScreen } from './auth/CreateOrganisationScreen';
 
+export { ChangePasswordScreen } from './tabs/profile/ChangePasswordScreen';
+export { EditProfileScreen } from './tabs/profile/EditProfileScreen';
+export { NewPhotoScreen } from './tabs/profile/NewPhotoScreen';
 export { ProfileScreen } from './tabs/profile/ProfileScreen';
 
 export { ChangePinScreen } from './auth/pin/ChangePinScreen';

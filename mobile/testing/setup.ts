@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import { device } from './device';
+import { pictures } from './pictures';
 import { standIn } from './stand-in';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,6 +25,10 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 // jest-expo's own mocks of these two store nothing and hash to "".
 jest.mock('expo-secure-store', () => jest.requireActual('./device').secureStore);
 jest.mock('expo-crypto', () => jest.requireActual('./device').crypto);
+jest.mock('expo-file-system', () => jest.requireActual('./pictures').fileSystem);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./pictures').manipulator);
+jest.mock('expo-image-picker', () => jest.requireActual('./pictures').picker);
+jest.mock('expo-image', () => jest.requireActual('./pictures').expoImage);
 jest.mock('expo-linking', () => ({
   createURL: () => 'employee-leave://',
   openURL: jest.fn(),
@@ -39,6 +44,7 @@ beforeEach(async () => {
   jest.clearAllMocks();
   await AsyncStorage.clear();
   device.reset();
+  pictures.reset();
   standIn.reset();
   onlineManager.setOnline(true);
 });

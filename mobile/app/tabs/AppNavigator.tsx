@@ -13,6 +13,7 @@ import { approvalRoutes } from './approvals/routes';
 import { guardRoutes } from './guard/routes';
 import { leaveRoutes } from './leave/routes';
 import { profileRoutes } from './profile/routes';
+import { UnfinishedProfile } from './profile/UnfinishedProfile';
 import { Tabs } from './Tabs';
 
 const useNeedsPassword = () => useAccount().me.needsPassword;
@@ -26,6 +27,12 @@ function useMayAdminister() {
 const AppStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screenLayout,
+  layout: ({ children }) => (
+    <>
+      {children}
+      <UnfinishedProfile />
+    </>
+  ),
   groups: {
     firstSignIn: {
       if: useNeedsPassword,

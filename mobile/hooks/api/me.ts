@@ -1,9 +1,10 @@
-import type { User } from '@employee-leave/core/schemas/people';
+import type { ProfileChanges, User } from '@employee-leave/core/schemas/people';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { useSessionStore } from '@/hooks/auth/session';
 
 import { api } from './client';
-import { useApiQuery } from './queries';
+import { useApiQuery, useChange } from './queries';
 
 export const meKey = ['me'];
 
@@ -14,4 +15,19 @@ export function useMe() {
     initialData: () => useSessionStore.getState().signedInAs,
     meta: { saved: true },
   });
+}
+
+/** Shows saved fields at once. Only those: a save and an upload may answer in either order. */
+export function useShowSaved() {
+  const queryClient = useQueryClient();
+  return (saved: Partial<User>) =>
+    void queryClient.setQueryData<User>(meKey, (me) => me && { ...me, ...saved });
+}
+
+export function useSaveProfile() {
+  const showSaved = useShowSaved();
+  return useChange(
+    (changes: ProfileChanges) => api.patch<User>('/me', changes),
+    ({ fullName, phone }) => showSaved({ fullName, phone }),
+  );
 }

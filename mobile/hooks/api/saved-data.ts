@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import { Image } from 'expo-image';
 
 import type { Session } from '@/hooks/auth/session';
+import { wipeDraft } from '@/hooks/profile/draft';
+import { wipePictures } from '@/utils/picture-store';
 
 import { savedCopyOf } from './saved-copy';
 
@@ -40,9 +41,5 @@ export function savedDataOptions(
 
 /** Never fails, so that signing out and starting always go through. */
 export async function wipeSavedData() {
-  await Promise.allSettled([
-    AsyncStorage.removeItem(KEY),
-    Image.clearDiskCache(),
-    Image.clearMemoryCache(),
-  ]);
+  await Promise.allSettled([AsyncStorage.removeItem(KEY), wipePictures(), wipeDraft()]);
 }
