@@ -15,8 +15,8 @@ export function temporaryFolder() {
   return folder;
 }
 
-export async function runOnPostgres(statement: string) {
-  const client = new pg.Client(postgresUrl);
+export async function runOnPostgres(statement: string, url = postgresUrl) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
