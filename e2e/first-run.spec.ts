@@ -1,0 +1,113 @@
+import { yearOf } from '@employee-leave/core/calendar-date';
+import { dateInZone } from '@employee-leave/core/zoned-time';
+
+import { comingWeek } from '../scripts/lib/dates';
+import { startServer } from '../scripts/lib/server';
+import {
+  approve,
+  button,
+  choosePin,
+  expect,
+  expectAccessible,
+  fillLeave,
+  openApproval,
+  openTab,
+  shown,
+  submitLeave,
+  test as base,
+} from './support';
+import { clockSettings } from './support/clock';
+import { choose, confirm, fill, openSection } from './support/controls';
+
+const test = base.extend({
+  emptyServer: async ({ guard }, use) => {
+    const server = await startServer(test.info().outputPath('data'), { settings: clockSettings() });
+    guard.origins.add(server.url);
+    await use(server);
+    await server.stop();
+  },
+});
+
+test('from an empty server to 7 days remaining, through the screens alone', async ({
+  page: admin,
+  emptyServer,
+  newDevice,
+}) => {
+  test.slow();
+  const today = dateInZone(Date.now(), 'Europe/London');
+
+  async function invite(name, role, superior) {
+    await button(admin, 'Invite user').click();
+    await fill(admin, {
+      'Full name': name,
+      'E-mail': `${role}@example.org`,
+      'Employee number': role,
+      [`Annual leave days in ${yearOf(today)}`]: '12',
+    });
+    await choose(admin, 'Role', role);
+    await choose(admin, 'Superior', superior);
+    await button(admin, 'Invite').click();
+    const code = await shown(admin, /^\w{4}-\w{4}-\w{4}$/).innerText();
+    await button(admin, 'Done').click();
+    await confirm(admin, 'Yes, close');
+    return code;
+  }
+
+  async function join(email, code) {
+    const page = await newDevice();
+    await page.goto(emptyServer.url);
+    await button(page, 'Use a one-time code').click();
+    await fill(page, { 'E-mail': email, 'One-time code': code.toLowerCase() });
+    await expectAccessible(page);
+    await button(page, 'Sign in').click();
+    await choosePin(page);
+    await fill(page, { 'New password': 'password1' });
+    await button(page, 'Save password').click();
+    await expect(shown(page, /too common/)).toBeVisible();
+    await expectAccessible(page);
+    await fill(page, { 'New password': 'tea at the north gate' });
+    await button(page, 'Save password').click();
+    await expect(shown(page, '12 days remaining')).toBeVisible();
+    return page;
+  }
+
+  await admin.goto(emptyServer.url);
+  await expect(shown(admin, /^This server is new/)).toBeVisible();
+  await expectAccessible(admin);
+  await button(admin, 'Create organisation').click();
+  await fill(admin, {
+    'Set-up code': 'AAAA-AAAA-AAAA-AAAA',
+    'Organisation name': 'Harbour Security',
+    'Your name': 'Amara Okafor',
+    'E-mail': 'admin@example.org',
+    Password: 'a long walk to the gate',
+  });
+  await expect(admin.getByLabel('Time zone')).toHaveValue('Europe/London');
+  await expect(admin.getByLabel('Country')).toHaveValue('GB');
+  await button(admin, 'Create organisation').click();
+  await expect(shown(admin, /^This set-up code is not right/)).toBeInViewport();
+  await expectAccessible(admin);
+  await fill(admin, { 'Set-up code': await emptyServer.command('setup-code') });
+  await button(admin, 'Create organisation').click();
+  await choosePin(admin);
+
+  await openSection(admin, 'Users');
+  const superiorCode = await invite('Sofia Marin', 'Superior', 'Amara Okafor');
+  const employeeCode = await invite('Emil Novak', 'Employee', 'Sofia Marin');
+
+  const employee = await join('employee@example.org', employeeCode);
+  await fillLeave(employee, comingWeek(today));
+  await submitLeave(employee);
+
+  const superior = await join('superior@example.org', superiorCode);
+  await openApproval(superior, 'Emil Novak');
+  await approve(superior);
+  await expect(shown(superior, 'Nothing to decide')).toBeVisible();
+
+  await button(employee, 'Back').click();
+  await expect(shown(employee, '7 days remaining')).toBeVisible();
+  await openTab(employee, 'History');
+  await expect(
+    employee.getByRole('button', { name: /Annual leave.*Approved.*5 days/ }),
+  ).toBeVisible();
+});
