@@ -1,6 +1,13 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
-import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
@@ -36,8 +43,12 @@ export async function pickDate(label, picked) {
 /** Chooses in a select field, by the option's value. */
 export async function choose(label, value) {
   if (Platform.OS === 'ios') await press(new RegExp(`^${label.replace(/[()]/g, '\\$&')}:`));
-  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.prompt === label);
-  expect(picker.props.children.map((item) => item.props.value)).toContain(value);
+  // The options may still be loading.
+  const picker = await waitFor(() => {
+    const found = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.prompt === label);
+    expect(found.props.children.map((item) => item.props.value)).toContain(value);
+    return found;
+  });
   await act(async () => picker.props.onValueChange(value));
   if (Platform.OS === 'ios') await press('Done');
 }
