@@ -37,7 +37,7 @@ export function TextField(props: TextFieldProps) {
       {(labels) => (
         <View className="flex-row flex-wrap gap-2.5">
           {leading}
-          <View className="shrink grow basis-[9rem] justify-center">
+          <View className="shrink grow justify-center basis-[9rem]">
             <TextInput
               {...labels}
               onChangeText={onChange}

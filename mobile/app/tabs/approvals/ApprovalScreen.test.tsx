@@ -9,7 +9,10 @@ const sent = () => standIn.callsTo(DECIDE).map(({ body }) => body);
 
 async function openApproval(changes = {}) {
   standIn.data.me = user(employee, { role: 'superior', hasReports: true });
-  standIn.data.approvals = [leaveApproval(1, changes)];
+  const approval = leaveApproval(1, changes);
+  standIn.data.approvals = [approval];
+  // As on the server, an item that has left the inbox can still be read.
+  standIn.on('GET /approvals/:id', () => approval);
   standIn.on(DECIDE, ({ data }) => data.approvals.pop());
   await openApp();
   await press(/^Approvals/, 'tab');

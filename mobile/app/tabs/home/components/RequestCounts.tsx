@@ -19,7 +19,7 @@ export function RequestCounts({ counts }: { counts: Balance['counts'] }) {
           <View
             key={key}
             accessible
-            className={`shrink grow basis-[5.5rem] rounded-field border p-3 ${tints[tint]}`}
+            className={`shrink grow rounded-field border p-3 basis-[5.5rem] ${tints[tint]}`}
           >
             <Text size="small" weight="semibold" tone={tint}>
               {label}

@@ -18,7 +18,7 @@ function Shortcut({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="shrink grow basis-[5.5rem] items-center gap-2 px-1 py-3.5 -outline-offset-2 active:bg-fill"
+      className="shrink grow items-center gap-2 px-1 py-3.5 -outline-offset-2 basis-[5.5rem] active:bg-fill"
     >
       <IconDisc name={icon} large />
       <Text size="small" weight="semibold" className="text-center">
