@@ -1,9 +1,21 @@
 import { addDays, weekdayOf } from '@employee-leave/core/calendar-date';
 
-import { decide, expect, expectAccessible, signIn, test, unlock } from './support';
-import { choose, confirm, field, fill, openSection } from './support/controls';
+import {
+  button,
+  choose,
+  confirm,
+  decide,
+  expect,
+  expectAccessible,
+  field,
+  fill,
+  openSection,
+  shown,
+  signIn,
+  test,
+  unlock,
+} from './support';
 import { addShift, addShiftPair, cutOffServer } from './support/guard-duty';
-import { button, shown } from './support/leave-screens';
 
 const toggle = (page, name) => page.getByRole('switch', { name }).click();
 

@@ -3,9 +3,20 @@ import { randomBytes } from 'node:crypto';
 import { addDays } from '@employee-leave/core/calendar-date';
 
 import { comingWeek } from '../scripts/lib/dates';
-import { choosePin, connect, expect, expectAccessible, signIn, test } from './support';
-import { choose, confirm, fill, openSection } from './support/controls';
-import { button, shown } from './support/leave-screens';
+import {
+  button,
+  choose,
+  choosePin,
+  confirm,
+  connect,
+  expect,
+  expectAccessible,
+  fill,
+  openSection,
+  shown,
+  signIn,
+  test,
+} from './support';
 
 const password = 'a long walk to the gate';
 

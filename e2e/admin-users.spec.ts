@@ -1,6 +1,18 @@
-import { connect, expect, expectAccessible, signIn, test, unlock } from './support';
-import { choose, confirm, field, fill, openSection } from './support/controls';
-import { button, shown } from './support/leave-screens';
+import {
+  button,
+  choose,
+  confirm,
+  connect,
+  expect,
+  expectAccessible,
+  field,
+  fill,
+  openSection,
+  shown,
+  signIn,
+  test,
+  unlock,
+} from './support';
 
 const CODE = /^\w{4}-\w{4}-\w{4}$/;
 

@@ -1,30 +1,46 @@
+import { once } from 'node:events';
+
 import { yearOf } from '@employee-leave/core/calendar-date';
 import { dateInZone } from '@employee-leave/core/zoned-time';
 
 import { comingWeek } from '../scripts/lib/dates';
-import { startServer } from '../scripts/lib/server';
+import { serverBundle } from '../scripts/lib/paths';
+import { end, spawnNode } from '../scripts/lib/processes';
 import {
   approve,
   button,
+  choose,
   choosePin,
+  confirm,
   expect,
   expectAccessible,
+  fill,
   fillLeave,
   openApproval,
+  openSection,
   openTab,
   shown,
   submitLeave,
   test as base,
 } from './support';
 import { clockSettings } from './support/clock';
-import { choose, confirm, fill, openSection } from './support/controls';
 
 const test = base.extend({
+  /** All that its operator knows of it is what it prints. */
   emptyServer: async ({ guard }, use) => {
-    const server = await startServer(test.info().outputPath('data'), { settings: clockSettings() });
-    guard.origins.add(server.url);
-    await use(server);
-    await server.stop();
+    const settings = { HOST: '127.0.0.1', PORT: '0', DATA_DIR: test.info().outputPath('data') };
+    const server = spawnNode([serverBundle, 'serve'], {
+      env: { ...settings, ...clockSettings() },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    try {
+      const printed = String(await once(server.stdout, 'data'));
+      const [, url, setupCode] = /running at (http:\S+:\d+).*\nSet-up code: (\S+)/.exec(printed);
+      guard.origins.add(url);
+      await use({ url, setupCode });
+    } finally {
+      await end(server);
+    }
   },
 });
 
@@ -87,7 +103,7 @@ test('from an empty server to 7 days remaining, through the screens alone', asyn
   await button(admin, 'Create organisation').click();
   await expect(shown(admin, /^This set-up code is not right/)).toBeInViewport();
   await expectAccessible(admin);
-  await fill(admin, { 'Set-up code': await emptyServer.command('setup-code') });
+  await fill(admin, { 'Set-up code': emptyServer.setupCode });
   await button(admin, 'Create organisation').click();
   await choosePin(admin);
 

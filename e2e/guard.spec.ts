@@ -1,7 +1,21 @@
-import { decide, expect, expectAccessible, signIn, test, unlock } from './support';
-import { choose, confirm, field, fill } from './support/controls';
+import {
+  approve,
+  button,
+  choose,
+  confirm,
+  decide,
+  expect,
+  expectAccessible,
+  field,
+  fill,
+  openApproval,
+  openTab,
+  shown,
+  signIn,
+  test,
+  unlock,
+} from './support';
 import { addShift, addShiftPair, cutOffServer } from './support/guard-duty';
-import { approve, button, openApproval, openTab, shown } from './support/leave-screens';
 
 const NIGHT = /Mon \d+ \w+, 22:00 – Tue \d+ \w+, 06:00/.source;
 const DAY = /Wed \d+ \w+, 06:00 – 14:00/.source;

@@ -7,9 +7,9 @@ import { writeServiceWorker } from '../scripts/build/service-worker';
 import { filesIn, remove } from '../scripts/lib/files';
 import { cacheDir, root } from '../scripts/lib/paths';
 import { startServer } from '../scripts/lib/server';
-import { test as base, expect, signIn, unlock } from './support';
+import { expect, heading, signIn, test as base, unlock } from './support';
 import { clockSettings } from './support/clock';
-import { heading, untilSaved } from './support/device';
+import { untilSaved } from './support/device';
 import { createTestOrg } from './support/organisation';
 
 const test = base.extend({

@@ -1,9 +1,7 @@
-import { decide, expect, expectAccessible, signIn, test } from './support';
+import { decide, expect, expectAccessible, openTab, shown, signIn, test } from './support';
 import { untilSaved } from './support/device';
 
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).last();
-const banner = (page) => shown(page, 'Offline, showing saved data');
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
+const banner = (page) => shown(page, 'Offline, showing saved data').last();
 
 test('check 9: in airplane mode History shows saved items and the banner, and submit is disabled', async ({
   page,

@@ -1,6 +1,17 @@
-import { connect, expect, expectAccessible, PIN, test } from './support';
-import { enterWrongPins, goAway, heading, stored, untilSaved } from './support/device';
-import { choosePin, enterPassword, enterPin, signIn, unlock } from './support/sign-in';
+import {
+  choosePin,
+  connect,
+  enterPassword,
+  enterPin,
+  expect,
+  expectAccessible,
+  heading,
+  PIN,
+  signIn,
+  test,
+  unlock,
+} from './support';
+import { enterWrongPins, goAway, stored, untilSaved } from './support/device';
 
 test('the first sign-in sets a PIN, which never leaves the device', async ({ page, org }) => {
   const sent = [];

@@ -1,8 +1,7 @@
 import sharp from 'sharp';
 
-import { expect, test } from './support';
-import { enterWrongPins, heading, stored, untilSaved } from './support/device';
-import { choosePin, enterPassword, signIn, unlock } from './support/sign-in';
+import { choosePin, enterPassword, expect, heading, signIn, test, unlock } from './support';
+import { enterWrongPins, stored, untilSaved } from './support/device';
 
 async function signOut(page) {
   await page.getByRole('tab', { name: 'Profile' }).click();

@@ -5,9 +5,6 @@ import { enterPin } from './sign-in';
 declare const document: EventTarget;
 declare const localStorage: Record<string, string>;
 
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
-
 /** All that the app keeps in this browser's local storage, as text. */
 export const stored = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 

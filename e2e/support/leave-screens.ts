@@ -1,14 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-/** Covered screens stay in the page, so the same words can be there twice. */
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
-
-export const openTab = (page: Page, name: string) =>
-  page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+import { button, heading, openTab } from './controls';
 
 /** Opens the leave form from Home or an empty History, and fills it in. */
 export async function fillLeave(
@@ -24,7 +16,7 @@ export async function fillLeave(
 
 export async function submitLeave(page: Page) {
   await button(page, 'Submit request').click();
-  await expect(page.getByRole('heading', { name: 'Leave request', exact: true })).toBeVisible();
+  await expect(heading(page, 'Leave request')).toBeVisible();
 }
 
 /** Opens the requester's item in the inbox. */
