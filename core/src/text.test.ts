@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { anyTypedText, holds } from './testing/properties';
-import { cleanLine, cleanNote, hasBrokenCharacter, searchForm, textLength } from './text';
+import {
+  cleanIdentifier,
+  cleanLine,
+  cleanNote,
+  hasBrokenCharacter,
+  searchForm,
+  textLength,
+} from './text';
 
 test('length counts code points', () => {
   expect(['Ana', '林', '😀', 'e\u0301'].map(textLength)).toEqual([3, 1, 1, 2]);
@@ -63,7 +70,7 @@ describe('a note', () => {
   );
 });
 
-describe.each([cleanLine, cleanNote])('%o', (clean) => {
+describe.each([cleanLine, cleanNote, cleanIdentifier])('%o', (clean) => {
   test.each(['', ' \n\t', '\u200b\u2060', '\u200d', '\u3164', '\u2800', '\u0301', '\ufe0f'])(
     'finds nothing in %j',
     (typed) => {
@@ -87,6 +94,14 @@ test.each([
   ['Strauß', 'strauss'],
   ['Łukasz Sørensen', 'lukasz sorensen'],
   ['Đặng', 'dang'],
+  ['Lebœuf Kjær', 'leboeuf kjaer'],
+  ['Ann\u2011Lee Keʻala', "ann-lee ke'ala"],
+  ['أحمد', 'احمد'],
+  ['مُحَمَّد', 'محمد'],
+  ['فاطمة', 'فاطمه'],
+  ['علي كريم', 'علی کریم'],
+  ['محمد\u200cرضا', 'محمدرضا'],
+  ['שָׂרָה', 'שרה'],
 ])('a search finds %s by "%s"', (stored, typed) => {
   expect(searchForm(stored)).toContain(searchForm(typed));
 });

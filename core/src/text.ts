@@ -43,19 +43,40 @@ export function cleanNote(typed: string): string {
   return looksEmpty(note) ? '' : note;
 }
 
-// A stroke is no combining mark, and sigma has a form of its own at the end of a word.
-const plainLetters: Record<string, string> = { đ: 'd', ł: 'l', ø: 'o', ς: 'σ' };
+/**
+ * Cleans an identifier, such as an e-mail, to what a plain keyboard types. Phones and word
+ * processors put in their own apostrophes and dashes, which look the same and would not match.
+ */
+export function cleanIdentifier(typed: string): string {
+  return cleanLine(
+    asciiDigits(typed)
+      .replace(/\p{Cf}/gu, '')
+      .replace(/[\u00b4\u02bb\u02bc\u2018\u2019\u2032]/g, "'")
+      .normalize('NFKC')
+      .replace(/[\u2010-\u2015\u2212]/g, '-'),
+  );
+}
 
-/** The form in which searches compare text: no letter case, accents or keyboard width. */
+// Accents, Hebrew points, and Arabic's vowel signs, hamza marks and stretching stroke.
+const optionalMarks = /[\u0300-\u036f\u05b0-\u05bd\u05c1\u05c2\u064b-\u065f\u0670]|\u0640/g;
+
+// prettier-ignore
+const plainLetters: Record<string, string> = {
+  // A stroke or a ligature is no combining mark, and sigma has a form of its own at a word's end.
+  đ: 'd', ł: 'l', ø: 'o', æ: 'ae', œ: 'oe', ς: 'σ',
+  // Arabic and Persian keyboards have different keys for these.
+  '\u06cc': '\u064a', '\u0649': '\u064a', '\u06a9': '\u0643', '\u0629': '\u0647',
+};
+
+/** The form in which searches compare text: no letter case, accents or keyboard differences. */
 export function searchForm(text: string): string {
   return (
-    asciiDigits(cleanLine(text))
+    cleanIdentifier(text)
       .normalize('NFKD')
-      .replace(/[\u0300-\u036f]/g, '')
-      .replace(/[\u2018\u2019]/g, "'")
+      .replace(optionalMarks, '')
       // By way of capitals, so that ß meets ss and ı meets i.
       .toUpperCase()
       .toLowerCase()
-      .replace(/[đłøς]/g, (letter) => plainLetters[letter] ?? letter)
+      .replace(/[^ -~]/g, (letter) => plainLetters[letter] ?? letter)
   );
 }

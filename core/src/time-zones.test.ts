@@ -12,7 +12,7 @@ test.each([
   expect(readTimeZone(typed)).toBe(zone);
 });
 
-test.each(['', 'Mars/Olympus', '+01:00', 'T1200+0100', '2027-03-08T00:00Z'])(
+test.each(['', 'Mars/Olympus', 'BST', 'ist', '+01:00', 'T1200+0100', '2027-03-08T00:00Z'])(
   '%j is no zone',
   (typed) => {
     expect(readTimeZone(typed)).toBeUndefined();

@@ -9,7 +9,9 @@ export function readTimeZone(typed: string): string | undefined {
   try {
     const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions();
     // Intl would turn Asia/Kolkata into its older name.
-    return timeZoneNames.find((name) => name.toLowerCase() === typed.toLowerCase()) ?? timeZone;
+    const listed = timeZoneNames.find((name) => name.toLowerCase() === typed.toLowerCase());
+    // Intl also takes abbreviations of its own, among which BST is Bangladesh and AST is Alaska.
+    return listed ?? (typed.includes('/') ? timeZone : undefined);
   } catch {
     return undefined;
   }

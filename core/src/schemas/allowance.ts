@@ -6,7 +6,10 @@ import { year } from './fields';
 const daysRule = 'Enter 0 to 366 days, in steps of 0.5';
 
 export const allowanceDays = z
-  .number(daysRule)
+  .number({
+    error: ({ input }) =>
+      typeof input === 'string' ? 'Days must be a number, not text' : daysRule,
+  })
   .refine((days) => days >= 0 && days <= 366 && Number.isInteger(days * 2), daysRule);
 
 /** Days as people type them: "12,5", "12½" and "١٢٫٥" are all 12.5. */

@@ -29,19 +29,35 @@ test('a reason holds 1 to 500 characters, and a Windows line break is one', () =
   expect(messagesOf(reason, ' \n')).toEqual(['Reason is required']);
 });
 
-test.each([' Kim@Example.ORG ', 'ｋｉｍ＠ｅｘａｍｐｌｅ．ｏｒｇ', '\u202akim@example.org\u202c'])(
-  'the e-mail %j is the plain address',
-  (typed) => {
-    expect(email.parse(typed)).toBe('kim@example.org');
-  },
-);
+test.each([
+  [' Kim@Example.ORG ', 'kim@example.org'],
+  ['ｋｉｍ＠ｅｘａｍｐｌｅ．ｏｒｇ', 'kim@example.org'],
+  ['\u202akim\u2060@example.org\u200d\u202c', 'kim@example.org'],
+  ['mailto:kim@example.org', 'kim@example.org'],
+  ['İpek@example.org', 'ipek@example.org'],
+  ['o’dara@example.org', "o'dara@example.org"],
+  ['ann\u2011lee@north–gate.org', 'ann-lee@north-gate.org'],
+  ['guard١٢@example.org', 'guard12@example.org'],
+  ['josé.l+leave@münchen.example.de', 'josé.l+leave@münchen.example.de'],
+])('the e-mail %j is %s', (typed, stored) => {
+  expect(email.parse(typed)).toBe(stored);
+});
 
-test.each(['kim', 'kim@example', 'kim lee@example.org', 'a@example.org, b@example.org'])(
-  '"%s" is no e-mail',
-  (typed) => {
-    expect(messagesOf(email, typed)).toEqual(['Enter an e-mail like name@example.org']);
-  },
-);
+test.each([
+  'kim',
+  'kim@example',
+  'kim lee@example.org',
+  'a@example.org, b@example.org',
+  'kim..lee@example.org',
+  '"kim@example.org"',
+  "'kim@example.org'",
+  '(kim@example.org)',
+  'e-mail:kim@example.org',
+  'kim@example.org/',
+  'kim@example.org?subject=Leave',
+])('%j is no e-mail', (typed) => {
+  expect(messagesOf(email, typed)).toEqual(['Enter an e-mail like name@example.org']);
+});
 
 test('a password keeps its spaces, and is the same however its accents were composed', () => {
   expect(newPassword.parse(' cafe\u0301 noir ')).toBe(' café noir ');
@@ -51,11 +67,12 @@ test('a password keeps its spaces, and is the same however its accents were comp
   ]);
 });
 
-test.each(['2027-02-29', '2027-04-31', '2027-3-8', '08/03/2027', '2027-03-08T00:00:00Z'])(
-  '%s is no calendar date',
-  (typed) => {
-    expect(messagesOf(calendarDate('Start date'), typed)).toEqual([
-      'Start date is not a real date',
-    ]);
-  },
-);
+test.each([
+  ['2027-02-29', 'is not a real date'],
+  ['2027-04-31', 'is not a real date'],
+  ['2027-3-8', 'must be written as YYYY-MM-DD'],
+  ['08/03/2027', 'must be written as YYYY-MM-DD'],
+  ['2027-03-08T00:00:00Z', 'must be written as YYYY-MM-DD'],
+])('the date %s %s', (typed, cause) => {
+  expect(messagesOf(calendarDate('Start date'), typed)).toEqual([`Start date ${cause}`]);
+});

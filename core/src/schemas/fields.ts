@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { readCode } from '../one-time-code';
 import {
+  cleanIdentifier,
   cleanLine,
   cleanNote,
   hasBrokenCharacter,
@@ -30,6 +31,9 @@ function text(label: string, maxLength: number, clean: (typed: string) => string
 export const optionalLine = (label: string) => text(label, MAX_LABEL_LENGTH, cleanLine);
 export const requiredLine = (label: string) => optionalLine(label).min(1, `${label} is required`);
 
+export const identifier = (label: string) =>
+  text(label, MAX_LABEL_LENGTH, cleanIdentifier).min(1, `${label} is required`);
+
 export const optionalNote = (label: string) => text(label, MAX_NOTE_LENGTH, cleanNote);
 export const requiredNote = (label: string) => optionalNote(label).min(1, `${label} is required`);
 
@@ -37,7 +41,11 @@ export const id = (message = 'This id is not valid') => z.guid(message).toLowerC
 
 export const calendarDate = (label: string) =>
   z.iso.date({
-    error: ({ input }) => (input ? `${label} is not a real date` : `${label} is required`),
+    error({ input }) {
+      if (!input) return `${label} is required`;
+      const isSpeltRight = typeof input === 'string' && /^\d{4,}-\d\d-\d\d$/.test(input);
+      return `${label} ${isSpeltRight ? 'is not a real date' : 'must be written as YYYY-MM-DD'}`;
+    },
   });
 
 export const year = z
@@ -48,11 +56,20 @@ export const year = z
 
 export const yearInAddress = z.coerce.number('Year must be a number').pipe(year);
 
-export const email = text('E-mail', MAX_EMAIL_LENGTH, (typed) =>
-  cleanLine(typed).normalize('NFKC').toLowerCase(),
-)
+// A Turkish keyboard starts a field with İ, whose lower case would keep a second dot.
+const cleanEmail = (typed: string) =>
+  cleanIdentifier(typed)
+    .replace(/İ/g, 'i')
+    .toLowerCase()
+    .replace(/^mailto:/, '');
+
+// Any script is allowed, but not the quotes, brackets and slashes that come along with a paste.
+const emailShape =
+  /^[^\s@.,;:<>()[\]"“”\\]+(\.[^\s@.,;:<>()[\]"“”\\]+)*@[\p{L}\p{M}\d_-]+(\.[\p{L}\p{M}\d_-]+)+$/u;
+
+export const email = text('E-mail', MAX_EMAIL_LENGTH, cleanEmail)
   .min(1, 'E-mail is required')
-  .regex(/^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/, 'Enter an e-mail like name@example.org');
+  .regex(emailShape, 'Enter an e-mail like name@example.org');
 
 // Keyboards compose accents differently; spaces are part of a password and stay.
 const password = text('Password', MAX_PASSWORD_LENGTH, (typed) => typed.normalize('NFC'));

@@ -23,7 +23,7 @@ export type AssignedShift = z.infer<typeof assignedShift>;
 // Stored in one spelling, so that instants compare as strings.
 const instant = (label: string) =>
   z.iso
-    .datetime({ offset: true, error: `${label} must be a date and time with its offset` })
+    .datetime({ offset: true, error: `${label} must be written like 2027-03-08T22:00:00+01:00` })
     .transform((typed) => new Date(typed).toISOString())
     .refine((utc) => /^2\d{3}-/.test(utc), `${label} must be in the years 2000 to 2999`);
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { roles } from '../permissions';
 import { allowanceDays } from './allowance';
-import { email, id, optionalLine, requiredLine } from './fields';
+import { email, id, identifier, optionalLine, requiredLine } from './fields';
 import { pageQuery } from './lists';
 
 /** All that a colleague may see of someone. */
@@ -50,7 +50,7 @@ export const usersQuery = peopleQuery.extend({
 const userDetails = z.strictObject({
   email,
   fullName,
-  employeeNo: requiredLine('Employee number'),
+  employeeNo: identifier('Employee number'),
   department: optionalLine('Department'),
   position: optionalLine('Position'),
   role: z.enum(roles, 'Role must be employee, superior or admin'),

@@ -26,6 +26,18 @@ test('an e-mail is unique on the server, an employee number in its organisation'
   expect(await tally(racing)).toEqual({ 201: 1, '409 duplicate email': 3 });
 });
 
+test('an employee number is the same in any letter case and from any keyboard', async () => {
+  const { admin, employee, change } = await startTeam();
+  const invite = (employeeNo) =>
+    outcome(admin.post('/admin/users', invitationForm({ employeeNo })));
+  await ok(change(employee, { employeeNo: 'Gж-10' }));
+  for (const same of ['gЖ-10', 'Ｇж－１０', 'Gж-١٠', 'Gж–10']) {
+    expect(await invite(same)).toBe('409 duplicate employeeNo');
+  }
+  for (const other of ['Hж-10', 'Gж_10', 'Gж-100']) expect(await invite(other)).toBe('201');
+  expect((await ok(change(employee, { employeeNo: 'GЖ-１０' }))).employeeNo).toBe('GЖ-10');
+});
+
 test('a superior is an active superior or admin of the organisation, and not oneself', async () => {
   const { server, admin, superior, employee, colleague, invite, change } = await startTeam();
   const { admin: elsewhere } = await addOrganisation(server);
@@ -127,7 +139,8 @@ test('a search ignores case, accents and word order, and has no wildcards', asyn
   await invite({ fullName: 'Ирина', employeeNo: 'NX707', department: '100% Yard!' });
   const found = async (q, by = employee, url = '/colleagues') =>
     namesOf((await by.read(`${url}?q=${encodeURIComponent(q)}`)).items);
-  for (const q of ['ANGSTROM  zoe', 'n_7', '_']) expect(await found(q)).toEqual(['Zoë Ångström']);
+  for (const q of ['ANGSTROM  zoe', 'Ångström, Z.', 'n_7', '_'])
+    expect(await found(q)).toEqual(['Zoë Ångström']);
   for (const q of ['ИРИ', '%', '!', 'nx٧٠٧']) expect(await found(q)).toEqual(['Ирина']);
   for (const q of ['hidden@', '\\', "' or 1=1"]) expect(await found(q)).toEqual([]);
   expect(await found('hidden@', admin, '/admin/users')).toEqual(['Zoë Ångström']);

@@ -14,15 +14,27 @@ export function searchColumns(user: Pick<UserRow, 'fullName' | 'employeeNo' | 'd
   };
 }
 
+/** A LIKE pattern for this very text, to be used with `escape '!'`. */
+const literally = (text: string) => text.replace(/[!%_]/g, '!$&');
+
+/** True where the column is the text with any letters in place of those that have a case. */
+export function shapedLike(column: string, text: string) {
+  const pattern = literally(text).replace(/[\p{Lu}\p{Ll}]/gu, '_');
+  return sql<SqlBool>`${sql.ref(column)} like ${pattern} escape '!'`;
+}
+
 /** True where each word of the search, in any order, is in one of the columns. */
 export function matching(search: string | undefined, columns: string[]) {
   const text = sql.join(
     columns.map((column) => sql.ref(column)),
     sql` || ' ' || `,
   );
-  const tests = [...new Set(searchForm(search ?? '').split(' '))].map((word) => {
-    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-    return sql`(${text}) like ${pattern} escape '!'`;
-  });
+  // "Lima, A." is two words.
+  const words = new Set(
+    searchForm(search ?? '')
+      .replace(/[,;\u060c]|\.(?= |$)/g, ' ')
+      .split(' '),
+  );
+  const tests = [...words].map((word) => sql`(${text}) like ${`%${literally(word)}%`} escape '!'`);
   return sql<SqlBool>`${sql.join(tests, sql` and `)}`;
 }
