@@ -11,10 +11,17 @@ test('unset and empty settings take their defaults', () => {
   );
 });
 
+test('localhost is one address, so that a shutdown sees every call', () => {
+  expect(readSettings({ HOST: 'localhost' }).host).toBe('127.0.0.1');
+});
+
 test.each([
   ['PORT', 'eighty'],
   ['PORT', '65536'],
   ['HOST', 'http://example.org'],
+  ['DATA_DIR', '~/leave'],
+  ['DATA_DIR', '$HOME/leave'],
+  ['DATA_DIR', '"/var/lib/leave"'],
   ['DATABASE_URL', 'mysql://app:secret@db/leave'],
   ['TRUST_PROXY', 'maybe'],
   ['TRUST_PROXY', '10.0.0.1,nonsense'],

@@ -18,6 +18,8 @@ const portRule = 'must be a whole number from 0 to 65535';
 const variables = z.object({
   HOST: z
     .union([z.ipv4(), z.ipv6(), z.hostname()], 'must be an IP address or a host name')
+    // For this name Fastify adds a second listener, whose calls a shutdown does not wait for.
+    .overwrite((host) => (host === 'localhost' ? '127.0.0.1' : host))
     .default('127.0.0.1'),
   PORT: z
     .string()
@@ -25,7 +27,11 @@ const variables = z.object({
     .transform(Number)
     .refine((port) => port <= 65_535, portRule)
     .default(8080),
-  DATA_DIR: z.string().default('data'),
+  // A settings file passes these on as they are, and the data would go to a folder named ~ or ".
+  DATA_DIR: z
+    .string()
+    .regex(/^[^~$"']/, 'must be a plain path, with no ~, variable or quotes')
+    .default('data'),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must look like postgres://user:password@host/database')
