@@ -10,18 +10,16 @@ async function sync(path: string): Promise<void> {
 }
 
 // VACUUM INTO copies one snapshot, whereas the backup API starts again whenever the server writes.
-async function copyDatabase(source: string, target: string): Promise<void> {
+async function copyDatabase(database: Sqlite.Database, target: string): Promise<void> {
   // Written beside the target and then renamed, so that half a copy never passes for a backup.
   const folder = await mkdtemp(join(dirname(target), '.backup-'));
   const draft = join(folder, 'draft');
-  const database = new Sqlite(source, { fileMustExist: true });
   try {
     await writeFile(draft, '', { mode: 0o600 });
     database.prepare('vacuum into ?').run(draft);
     await sync(draft);
     await rename(draft, target);
   } finally {
-    database.close();
     await rm(folder, { recursive: true });
   }
 }
@@ -36,8 +34,19 @@ export async function backup(location: DatabaseLocation, file: string): Promise<
   if (existing && !(existing.isFile() && existing.size === 0)) {
     throw new Error(`${target} already exists. Choose a new file name.`);
   }
-  await copyDatabase(sqlitePath(location.dataDir), target).catch((cause: Error) => {
-    throw new Error(`Cannot write the backup to ${target}: ${cause.message}`, { cause });
-  });
+  const database = new Sqlite(sqlitePath(location.dataDir), { fileMustExist: true });
+  try {
+    // One stray command makes an empty database, and its copies would pass for backups for years.
+    if (!database.prepare('select 1 from organisations').get()) {
+      throw new Error(
+        `The database in ${location.dataDir} has no organisation. Set DATA_DIR to the server's data folder.`,
+      );
+    }
+    await copyDatabase(database, target).catch((cause: Error) => {
+      throw new Error(`Cannot write the backup to ${target}: ${cause.message}`, { cause });
+    });
+  } finally {
+    database.close();
+  }
   return target;
 }

@@ -1,7 +1,13 @@
 import { email } from '@employee-leave/core/schemas/fields';
+import { existsSync } from 'node:fs';
 
 import { findAccount, issueSignInCode } from '../auth/accounts';
-import { openDatabase, requireExistingDatabase, type DatabaseLocation } from '../db/connection';
+import {
+  openDatabase,
+  requireExistingDatabase,
+  sqlitePath,
+  type DatabaseLocation,
+} from '../db/connection';
 import { withAccountsLock } from '../db/locks';
 import type { Db } from '../db/tables';
 import { issueSetupCode } from '../org/setup';
@@ -12,6 +18,10 @@ async function using<T>(location: DatabaseLocation, work: (db: Db) => Promise<T>
 }
 
 export function newSetupCode(location: DatabaseLocation): Promise<string> {
+  // It may come before the first start, so unlike the other commands it cannot refuse.
+  if (!location.databaseUrl && !existsSync(sqlitePath(location.dataDir))) {
+    console.error(`Making a new database in ${location.dataDir}. The code works there only.`);
+  }
   return using(location, (db) => issueSetupCode({ db, clock: Date.now }));
 }
 

@@ -1,6 +1,6 @@
 import { copyFileSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { openDatabase, sqlitePath } from '../db/connection';
 import { emptyLocation, openTestDatabase, temporaryFolder } from '../testing/database';
@@ -44,6 +44,17 @@ test('code and backup make no database in a wrong folder', async () => {
   await expect(backup({ dataDir }, `${dataDir}.db`)).rejects.toThrow(/no database in/);
   await expect(newSignInCode({ dataDir }, 'a@example.org')).rejects.toThrow(/no database in/);
   expect(existsSync(dataDir)).toBe(false);
+});
+
+test('setup-code says when it makes a database, which is then not worth a backup', async () => {
+  const said = vi.spyOn(console, 'error').mockImplementation(() => undefined);
+  onTestFinished(() => said.mockRestore());
+  const dataDir = join(temporaryFolder(), 'typo');
+  await newSetupCode({ dataDir });
+  await newSetupCode({ dataDir });
+  expect(said.mock.calls).toEqual([[expect.stringContaining(`new database in ${dataDir}`)]]);
+  await expect(backup({ dataDir }, `${dataDir}.db`)).rejects.toThrow(/has no organisation/);
+  expect(existsSync(`${dataDir}.db`)).toBe(false);
 });
 
 test('data files are private, and an unusable folder is named', async () => {
