@@ -38,7 +38,12 @@ const findWaitingExchanges = prepared((db, p: Inbox & PageWindow) =>
 
 const countWaiting = preparedFirst((db, p: Inbox) => {
   const count = db.fn.countAll().as('count');
-  const leave = db.selectFrom('leaveRequests as r').select(count).where(isWaitingLeave(db, p));
+  const leave = db
+    .selectFrom('leaveRequests as r')
+    .select(count)
+    .where(isWaitingLeave(db, p))
+    // Always true, but it leads SQLite to the small index of waiting requests.
+    .where('r.submittedAt', '>', '');
   const swaps = db.selectFrom('guardExchanges as e').select(count).where(isWaitingExchange(db, p));
   return db.selectNoFrom(sql<number>`${leave} + ${swaps}`.as('total'));
 });

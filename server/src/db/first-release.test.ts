@@ -61,6 +61,16 @@ test('what the first release stored reads back whole, and can be worked on', asy
   expect(await employee.read('/balance?year=2028')).toMatchObject({ used: 2, remaining: 12.5 });
 });
 
+test('a shift from the first release stays on the roster while it runs', async () => {
+  const { client, setTime } = await startServer({ db: await openDump() });
+  const { token, url, body } = known.reads.find(({ url }) => url === '/admin/guard-shifts');
+  // The first call keeps the session alive until the second.
+  for (const now of ['2027-03-20T09:00:00Z', '2027-04-01T22:00:01Z']) {
+    setTime(now);
+    expect(await client(token).read(url), now).toMatchObject(body);
+  }
+});
+
 test.skipIf(postgresUrl)(
   'a change to the schema is a new migration, which the first release gets too',
   async () => {

@@ -1,20 +1,19 @@
 import type Sqlite from 'better-sqlite3';
 import type { SqliteDatabase, SqliteStatement } from 'kysely';
+import { compileFunction } from 'node:vm';
 
 const MAX_CACHED_STATEMENTS = 500;
 
+// An object literal for each statement is several times faster than setting fields in a loop.
+function rowMaker(names: string[]): (values: unknown[]) => unknown {
+  const fields = names.map((name, index) => `${JSON.stringify(name)}: values[${index}]`);
+  return compileFunction(`return { ${fields.join()} }`, ['values']) as () => unknown;
+}
+
 // The driver's own row objects cost more to build than the query costs to run; arrays do not.
 function readingArrays(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStatement {
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
-  function toRow(values: unknown[]) {
-    const row = { ...blank };
-    names.forEach((name, index) => (row[name] = values[index]));
-    return row;
-  }
+  const columns = statement.raw().columns();
+  const toRow = rowMaker(columns.map(({ name }) => name));
   return {
     reader: true,
     all: (parameters) => statement.all(parameters).map(toRow),

@@ -2,18 +2,22 @@ import type { CountryCode } from '@employee-leave/core/countries';
 import type { ExchangeStatus } from '@employee-leave/core/guard/status';
 import type { LeaveStatus } from '@employee-leave/core/leave/status';
 import type { Role } from '@employee-leave/core/permissions';
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely, Selectable } from 'kysely';
 
 import type { Flag } from './columns';
 
-export interface OrganisationRow {
+interface OrganisationTable {
   id: string;
   name: string;
   weekendDays: string;
   timeZone: string;
   country: CountryCode;
+  /** No shift was ever longer, which bounds the search for those that are running. */
+  longestShiftHours: Generated<number>;
   createdAt: string;
 }
+
+export type OrganisationRow = Selectable<OrganisationTable>;
 
 export interface UserRow {
   id: string;
@@ -109,7 +113,7 @@ export interface GuardExchangeRow {
 export interface Tables {
   migrations: { version: number };
   locks: { name: 'accounts' };
-  organisations: OrganisationRow;
+  organisations: OrganisationTable;
   setupCodes: { codeHash: string; firstOnly: Flag; expiresAt: string };
   users: UserRow;
   sessions: { tokenHash: string; userId: string; lastUsedAt: string };

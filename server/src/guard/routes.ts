@@ -16,8 +16,8 @@ import { idParams, noContent, type Api } from '../http/api';
 import { isActiveMember, mayReadRecordsOf } from '../people/users';
 import { instant, type Services } from '../services';
 import { listExchanges } from './exchanges';
-import { assignShift, deleteShift } from './roster';
-import { listRoster, listUpcomingShifts } from './shifts';
+import { assignShift, deleteShift, listRoster } from './roster';
+import { listUpcomingShifts } from './shifts';
 import { answerExchange, cancelExchange, requestExchange } from './swaps';
 
 export function guardRoutes(api: Api, services: Services): void {

@@ -35,7 +35,7 @@ const findTallies = prepared((db, p: Wanted) =>
     ])
     .where(isIn(db, 'userId', p.userIds))
     .where(isIn(db, 'year', p.years))
-    .groupBy(['userId', 'year', 'status', 'leaveTypeId']),
+    .groupBy(['year', 'userId', 'status', 'leaveTypeId']),
 );
 
 export type BalanceOf = (userId: string, year: number) => Balance;
