@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 
 import packageJson from '../../package.json' with { type: 'json' };
 import { Failure } from '../lib/failure';
-import { root, serverBundle } from '../lib/paths';
+import { root } from '../lib/paths';
 import type { BuildPart } from './freshness';
 
 export const server: BuildPart = {
@@ -12,9 +12,14 @@ export const server: BuildPart = {
     console.error('Building the server');
     await build({
       absWorkingDir: root,
-      entryPoints: ['server/src/cli.ts'],
-      outfile: serverBundle,
+      entryPoints: {
+        cli: 'server/src/cli.ts',
+        'photo-decoder': 'server/src/profile/photo-decoder.ts',
+      },
+      outdir: server.output,
       bundle: true,
+      // Without it, what is imported on first use would be loaded at the start.
+      splitting: true,
       platform: 'node',
       format: 'esm',
       target: 'node20.19',

@@ -1,15 +1,12 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { fileURLToPath } from 'node:url';
 
 import { version } from '../../package.json';
 import { backup } from './commands/backup';
 import { newSetupCode, newSignInCode } from './commands/codes';
 import { serve } from './commands/serve';
+import { webRoot } from './paths';
 import { readSettings } from './settings';
-
-// The same folder from server/src/ and from the bundle in dist/server/.
-const webRoot = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 const settings = () => readSettings(process.env);
 

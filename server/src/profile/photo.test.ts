@@ -31,9 +31,16 @@ async function start() {
 const jpeg = await quarters().jpeg().toBuffer();
 const paddedTo = (size) => Buffer.concat([jpeg, Buffer.alloc(size - jpeg.length)]);
 
-test.each(['jpeg', 'png', 'webp', 'avif'])('a %s is stored square in two sizes', async (format) => {
+test.each([
+  ['jpeg', {}],
+  ['jpeg', { progressive: true }],
+  ['png', {}],
+  ['png', { progressive: true }],
+  ['webp', {}],
+  ['avif', {}],
+])('a %s %o is stored square in two sizes', async (format, options) => {
   const { stored } = await start();
-  const picture = await quarters().toFormat(format).toBuffer();
+  const picture = await quarters().toFormat(format, options).toBuffer();
   for (const [query, side] of [
     ['', 512],
     ['?size=small', 128],
@@ -105,6 +112,8 @@ test('wide-gamut, CMYK, 16-bit and grey pictures come out as sRGB', async () => 
     [flat('#c84632').withIccProfile('cmyk').jpeg({ quality: 100 }), [200, 70, 50], 16],
     [flat('#c84632').toColourspace('rgb16').png(), [200, 70, 50]],
     [flat('#808080').toColourspace('b-w').png(), [128, 128, 128]],
+    [flat('#808080').ensureAlpha().toColourspace('b-w').png(), [128, 128, 128]],
+    [flat('#808080').ensureAlpha().toColourspace('grey16').png(), [128, 128, 128]],
   ];
   for (const [picture, expected, tolerance = 4] of pictures) {
     const image = await stored(await picture.toBuffer());
@@ -123,6 +132,11 @@ test('a refused upload names its cause and leaves the old photo', async () => {
   const huge = sharp({ create: { width: 5001, height: 5000, channels: 3, background: 'red' } });
   const refusals = [
     [firstHalf(await noisy.clone().jpeg().toBuffer()), '422 bad_photo', /incomplete/],
+    [
+      firstHalf(await noisy.clone().jpeg({ progressive: true }).toBuffer()),
+      '422 bad_photo',
+      /incomplete/,
+    ],
     [firstHalf(await noisy.clone().png().toBuffer()), '422 bad_photo', /incomplete/],
     [Buffer.from('just some words'), '422 bad_photo', /JPEG, PNG, WebP or AVIF/],
     [Buffer.from('<svg width="9" height="9"></svg>'), '422 bad_photo', /JPEG, PNG/],

@@ -6,9 +6,10 @@ import { withOrgLock } from '../db/locks';
 import { idParams, type Api } from '../http/api';
 import { readUser } from '../people/users';
 import type { Services } from '../services';
-import { PHOTO_CONTENT_TYPE, preparePhoto } from './image';
 import { changeProfile, readPhoto, replacePhoto } from './profile';
 import { checkUploadHeaders, readUploadedPhoto, uploadLimits } from './upload';
+
+const PHOTO_CONTENT_TYPE = 'image/jpeg';
 
 const photoQuery = z.object({ size: z.enum(['large', 'small']).default('large') });
 
@@ -33,7 +34,10 @@ export function profileRoutes(api: Api, services: Services): void {
         schema: { response },
       },
       async (request) => {
-        const versions = await preparePhoto(await readUploadedPhoto(request));
+        const bytes = await readUploadedPhoto(request);
+        // Loaded on first use: most processes never see an upload, and sharp is large.
+        const { preparePhoto } = await import('./image');
+        const versions = await preparePhoto(bytes);
         return withOrgLock(services, request.viewer, (locked) => replacePhoto(locked, versions));
       },
     );
