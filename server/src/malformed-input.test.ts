@@ -4,7 +4,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
-import { temporaryFolder } from './testing/database';
+import { allRows, tables, temporaryFolder } from './testing/database';
 import {
   anyValue,
   awkwardHeaders,
@@ -22,16 +22,9 @@ const runs = {
   numRuns: Number(process.env.FUZZ_RUNS ?? 25),
 };
 
-// Each after those that it refers to.
-// prettier-ignore
-const tables = ['organisations', 'setupCodes', 'users', 'sessions', 'signInFailures', 'photos', 'holidays',
-  'leaveTypes', 'allowances', 'leaveRequests', 'recounts', 'guardShifts', 'guardExchanges'];
-
 /** Gives a function that puts every row back, so that no call is stopped by an earlier one. */
 async function remember(database) {
-  const saved = await Promise.all(
-    tables.map((name) => database.selectFrom(name).selectAll().execute()),
-  );
+  const saved = await allRows(database);
   return () =>
     database.transaction().execute(async (db) => {
       for (const name of tables.toReversed()) await db.deleteFrom(name).execute();
@@ -113,10 +106,13 @@ async function prepare([route, expected, { id, url, body, headers } = {}]) {
     const answer = await caller.send(method, target, payload, { headers: call.headers });
     const described = `${method} ${target} ${payload} ${JSON.stringify(call.headers)}`;
     expectFitAnswer(answer, described);
-    if (method === 'GET' || answer.status === 400) return answer.status;
+    // A refusal stores nothing but a wrong guess at a secret.
+    const wasGuess = ['bad_credentials', 'wrong_password'].includes(answer.body.code);
+    if (method === 'GET' || (answer.status >= 400 && !wasGuess)) return answer.status;
 
-    // What was accepted must also be readable.
-    for (const [reader, view] of answer.status < 300 ? views : []) {
+    // What was accepted must also be readable. Nothing that a header holds is ever shown.
+    const storedSomethingNew = answer.status < 300 && call.headers === valid.headers;
+    for (const [reader, view] of storedSomethingNew ? views : []) {
       expectFitAnswer(await reader.get(view), `GET ${view} after ${described}`);
     }
     await restore();

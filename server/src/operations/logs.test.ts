@@ -1,26 +1,9 @@
-import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { engineOf } from '../db/engine';
-import { openTestDatabase } from '../testing/database';
+import { breakTable, openTestDatabase } from '../testing/database';
 import { PASSWORD, reject } from '../testing/organisation';
 import { ok, outcome } from '../testing/server';
 import { startSite } from './testing/site';
-
-/** Makes each write to a table fail. PostgreSQL's error then quotes the whole row. */
-async function breakTable(db, table) {
-  const statements =
-    engineOf(db) === 'sqlite'
-      ? ['insert', 'update'].map(
-          (write) =>
-            `create trigger "${write} ${table}" before ${write} on "${table}" begin select raise(abort, 'Broken: ' || new.${table === 'sessions' ? '"tokenHash"' : 'reason'}); end`,
-        )
-      : [
-          `create or replace function broken() returns trigger language plpgsql as $$ begin raise 'Broken: %', new; end $$`,
-          `create trigger broken before insert or update on "${table}" for each row execute function broken()`,
-        ];
-  for (const statement of statements) await sql.raw(statement).execute(db);
-}
 
 test('the log names the calls that failed, and holds nothing that was sent or stored', async () => {
   const { admin, employee, superior, ask, file, server, servers, location } = await startSite();
@@ -33,7 +16,8 @@ test('the log names the calls that failed, and holds nothing that was sent or st
   expect(await outcome(employee.patch('/me', Buffer.from(`{"${reason}`)))).toMatch(/^400/);
 
   const db = await openTestDatabase(location);
-  for (const table of ['leaveRequests', 'sessions']) await breakTable(db, table);
+  await breakTable(db, 'leaveRequests', { quoted: 'new.reason' });
+  await breakTable(db, 'sessions', { quoted: 'new."tokenHash"' });
   expect([
     await outcome(ask(employee, '2027-03-09', '2027-03-09', { reason })),
     await outcome(reject(superior, request, 'A private note')),
