@@ -2,14 +2,15 @@ import { addDays } from '@employee-leave/core/calendar-date';
 import { describe, expect, test } from 'vitest';
 
 import { startSite } from './operations/testing/site';
+import { takingTurns } from './testing/database';
 import { answer, approve, cancel, idsOf, offer, reject, startTeam } from './testing/organisation';
-import { ok, tally } from './testing/server';
+import { ok, startServer, tally } from './testing/server';
 
 const fifty = (call) => Array.from({ length: 50 }, (_, index) => call(index));
 const monday = (week) => addDays('2027-03-08', week * 7);
 
 describe.for([
-  ['one process', () => startTeam()],
+  ['one process', async () => startTeam({}, await startServer(await takingTurns()))],
   ['two processes', () => startSite({ processes: 2 })],
 ])('in %s', ([, start]) => {
   test('50 simultaneous submits never overspend', async () => {
@@ -42,10 +43,10 @@ describe.for([
     const { employee, superior, allow, file } = await start();
     const requests = [];
     for (let week = 0; week < 12; week += 1) requests.push(await file(employee, monday(week)));
-    await allow(employee, 2027, 5);
+    await allow(employee, 2027, 1);
     expect(await tally(requests.map((request) => approve(superior, request)))).toEqual({
-      200: 5,
-      '422 insufficient_balance': 7,
+      200: 1,
+      '422 insufficient_balance': 11,
     });
   });
 

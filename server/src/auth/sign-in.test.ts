@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { DAY_MS, MINUTE_MS } from '../services';
+import { takingTurns } from '../testing/database';
 import { addOrganisation, invitationForm, PASSWORD } from '../testing/organisation';
 import { ok, outcome, outcomeOf, startServer, tally } from '../testing/server';
 
@@ -29,7 +30,7 @@ test('an e-mail and a code are read however they are typed, and the code works o
 });
 
 test('of simultaneous sign-ins with one code, one succeeds', async () => {
-  const { admin, signIn, newCode } = await start();
+  const { admin, signIn, newCode } = await start(await takingTurns());
   const body = { email: admin.email, code: await newCode(admin) };
   expect(await tally(times(8, () => signIn(body)))).toEqual({ 200: 1, '401 bad_credentials': 7 });
 });
@@ -96,8 +97,10 @@ test('a wrong password, an unknown e-mail and a deactivated user look the same',
 });
 
 test('ten failures lock an e-mail for 15 minutes, even when they come at once', async () => {
-  const { server, signIn, right, wrong } = await start();
-  expect(await tally(times(25, () => signIn(wrong)))).toEqual({
+  const { server, signIn, right, wrong } = await start(await takingTurns());
+  // Codes need no slow hashing, so their guesses really do arrive together.
+  const guess = (index) => signIn(index % 5 ? { email: wrong.email, code: 'A' } : wrong);
+  expect(await tally(times(25, guess))).toEqual({
     '401 bad_credentials': 10,
     '429 too_many_attempts': 15,
   });

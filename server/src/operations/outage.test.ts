@@ -1,28 +1,13 @@
-import pg from 'pg';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { emptyLocation, postgresUrl, temporaryFolder } from '../testing/database';
 import { outcome, tally } from '../testing/server';
 import { postgresPrograms, startCluster } from './testing/cluster';
+import { holdWrites, patiently } from './testing/hold';
 import { serve } from './testing/processes';
 import { startRelay } from './testing/relay';
 import { startSite, through } from './testing/site';
 import { startWriters } from './testing/writers';
-
-const patiently = { timeout: 60_000, interval: 10 };
-
-/** Stops submits at their insert, by which time they hold the organisation's lock. */
-async function holdSubmits({ databaseUrl }) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  onTestFinished(() => client.end());
-  await client.query('begin; lock table "leaveRequests" in share mode');
-  const waiting = `select from pg_locks where relation = '"leaveRequests"'::regclass and not granted`;
-  return {
-    caught: () => vi.waitUntil(async () => (await client.query(waiting)).rowCount, patiently),
-    release: () => client.query('rollback'),
-  };
-}
 
 describe.runIf(postgresUrl)('on PostgreSQL', () => {
   test.runIf(postgresPrograms)(
@@ -65,7 +50,7 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
     const many = () => Array.from({ length: 30 }, () => employee.get('/me'));
     await Promise.all(many());
 
-    const hold = await holdSubmits(direct);
+    const hold = await holdWrites(direct, 'leaveRequests');
     const submit = outcome(ask(employee, '2027-03-08'));
     await hold.caught();
     relay.silence();
@@ -86,7 +71,7 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
       const submit = (server) =>
         outcome(through(server, employee).post('/leave-requests', leaveForm('2027-03-08')));
 
-      const hold = await holdSubmits(location);
+      const hold = await holdWrites(location, 'leaveRequests');
       const interrupted = submit(servers[0]).catch(() => 'no answer');
       await hold.caught();
       servers[0].child.kill(signal);
