@@ -14,9 +14,16 @@ export interface TimeSpan {
   endsAt: string;
 }
 
+const MAX_KNOWN_MINUTES = 2000;
+// A zone lookup is slow, and the same few minutes come up again and again: now, and shift changes.
+const knownMinutes = new Map<string, string>();
+
 function wallTimeAt(epochMs: number, zone: string): WallTime {
-  const iso = DateTime.fromMillis(epochMs, { zone }).toISO();
+  const key = `${Math.floor(epochMs / 60_000)} ${zone}`;
+  const iso = knownMinutes.get(key) ?? DateTime.fromMillis(epochMs, { zone }).toISO();
   if (!iso) throw new RangeError(`There is no time ${epochMs} in the zone ${zone}`);
+  if (knownMinutes.size >= MAX_KNOWN_MINUTES) knownMinutes.clear();
+  knownMinutes.set(key, iso);
   return { date: iso.slice(0, 10), time: iso.slice(11, 16) };
 }
 

@@ -10,11 +10,11 @@ import {
   submittedLeave,
 } from '@employee-leave/core/schemas/leave';
 import { pageOf, pageQuery } from '@employee-leave/core/schemas/lists';
+import { dateInZone } from '@employee-leave/core/zoned-time';
 import { z } from 'zod';
 
 import { withOrgLock } from '../db/locks';
 import { idParams, type Api } from '../http/api';
-import { todayIn } from '../org/today';
 import { mayReadRecordsOf } from '../people/users';
 import { notFound } from '../refusal';
 import type { Services } from '../services';
@@ -47,7 +47,7 @@ export function leaveRoutes(api: Api, services: Services): void {
     { schema: { querystring: balanceQuery, response: { 200: balance } } },
     async ({ viewer, query: { userId = viewer.id, year } }) => {
       if (!(await mayReadRecordsOf(db, viewer, userId))) notFound('balance');
-      return readBalance(db, userId, year ?? yearOf(todayIn(viewer.timeZone, clock())));
+      return readBalance(db, userId, year ?? yearOf(dateInZone(clock(), viewer.timeZone)));
     },
   );
 

@@ -3,6 +3,7 @@ import { checkBalanceToSubmit } from '@employee-leave/core/leave/balance';
 import { checkOverlap } from '@employee-leave/core/leave/overlap';
 import { planLeave, type LeavePart } from '@employee-leave/core/leave/plan';
 import type { LeaveRequest, NewLeaveRequest } from '@employee-leave/core/schemas/leave';
+import { dateInZone } from '@employee-leave/core/zoned-time';
 import { v7 as newId } from 'uuid';
 
 import { digest } from '../auth/secrets';
@@ -10,10 +11,9 @@ import { toFlag, toHalves, toWeekendDays } from '../db/columns';
 import type { Locked } from '../db/locks';
 import { prepared } from '../db/prepared';
 import { holidayDates } from '../org/holidays';
-import { todayIn } from '../org/today';
 import { isActiveMember } from '../people/users';
 import { Refusal, refuse, refuseIf, valueOf } from '../refusal';
-import { loadBalances } from './balances';
+import { readBalance } from './balances';
 import { findLiveLeave, selectRequests, toLeaveRequest } from './requests';
 import { findLeaveType } from './types';
 
@@ -40,16 +40,16 @@ async function planParts(
   const parts = valueOf(
     planLeave(input, {
       deductsAnnual,
-      today: todayIn(org.timeZone, Date.parse(now)),
+      today: dateInZone(Date.parse(now), org.timeZone),
       weekendDays: toWeekendDays(org.weekendDays),
       holidays: await holidayDates(db, org.id, input),
     }),
   );
   refuseIf(checkOverlap(parts, await findLiveLeave(db, { ...input, userId: actor.id })));
   if (deductsAnnual) {
-    const years = parts.map(({ year }) => year);
-    const balanceOf = await loadBalances(db, { userIds: [actor.id], years });
-    for (const part of parts) refuseIf(checkBalanceToSubmit(part, balanceOf(actor.id, part.year)));
+    for (const part of parts) {
+      refuseIf(checkBalanceToSubmit(part, await readBalance(db, actor.id, part.year)));
+    }
   }
   return parts;
 }

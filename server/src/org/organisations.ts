@@ -1,11 +1,11 @@
 import type { Organisation, OrganisationChanges } from '@employee-leave/core/schemas/org';
+import { dateInZone } from '@employee-leave/core/zoned-time';
 
 import { toWeekendDays, toWeekendText } from '../db/columns';
 import type { Locked } from '../db/locks';
 import { preparedFirst } from '../db/prepared';
 import type { Db, OrganisationRow } from '../db/tables';
 import { notFound } from '../refusal';
-import { todayIn } from './today';
 
 const findOrganisation = preparedFirst((db, p: { orgId: string }) =>
   db.selectFrom('organisations').selectAll().where('id', '=', p.orgId),
@@ -13,7 +13,7 @@ const findOrganisation = preparedFirst((db, p: { orgId: string }) =>
 
 function toOrganisation(row: OrganisationRow, nowMs: number): Organisation {
   const weekendDays = toWeekendDays(row.weekendDays);
-  return { ...row, weekendDays, today: todayIn(row.timeZone, nowMs) };
+  return { ...row, weekendDays, today: dateInZone(nowMs, row.timeZone) };
 }
 
 export async function anyOrganisationExists(db: Db): Promise<boolean> {

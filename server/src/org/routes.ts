@@ -9,6 +9,7 @@ import {
   organisation,
   organisationChanges,
 } from '@employee-leave/core/schemas/org';
+import { dateInZone } from '@employee-leave/core/zoned-time';
 
 import { withAdminLock } from '../db/locks';
 import { idParams, noContent, type Api } from '../http/api';
@@ -17,7 +18,6 @@ import type { Services } from '../services';
 import { deleteHoliday, insertHoliday, listHolidays } from './holidays';
 import { anyOrganisationExists, changeOrganisation, readOrganisation } from './organisations';
 import { createOrganisation } from './setup';
-import { todayIn } from './today';
 
 const LAST_YEAR = 9999;
 
@@ -56,7 +56,7 @@ export function orgRoutes(api: Api, services: Services): void {
     '/holidays',
     { schema: { querystring: holidaysQuery, response: { 200: pageOf(holiday) } } },
     ({ viewer: { orgId, timeZone }, query }) => {
-      const { startDate } = wholeYear(query.year ?? yearOf(todayIn(timeZone, clock())) - 1);
+      const { startDate } = wholeYear(query.year ?? yearOf(dateInZone(clock(), timeZone)) - 1);
       const { endDate } = wholeYear(query.year ?? LAST_YEAR);
       return listHolidays(db, { orgId, startDate, endDate }, query);
     },

@@ -6,6 +6,7 @@ import type {
   User,
   UserChanges,
 } from '@employee-leave/core/schemas/people';
+import { dateInZone } from '@employee-leave/core/zoned-time';
 
 import { issueSignInCode, noCode, refuseTakenEmail, setSecrets } from '../auth/accounts';
 import { endSessionsOf } from '../auth/sessions';
@@ -14,7 +15,6 @@ import { lockAccounts, type Locked } from '../db/locks';
 import type { UserRow } from '../db/tables';
 import { cancelExchangesOfUser } from '../guard/exchanges';
 import { setAllowance } from '../leave/allowances';
-import { todayIn } from '../org/today';
 import { notFound, refuse } from '../refusal';
 import { shapedLike } from './search';
 import { findOwner, findUserRow, insertUser, readUser, updateUser } from './users';
@@ -87,7 +87,7 @@ export async function inviteUser(locked: Locked, invitation: Invitation): Promis
 
   const user = await insertUser(db, { ...details, superiorId, orgId: org.id, createdAt: now });
   if (entitledDays !== undefined) {
-    const year = yearOf(todayIn(org.timeZone, Date.parse(now)));
+    const year = yearOf(dateInZone(Date.parse(now), org.timeZone));
     await setAllowance(db, { userId: user.id, year, entitledDays, carriedDays: 0 });
   }
   const code = await issueSignInCode(db, user, Date.parse(now));
