@@ -19,9 +19,6 @@ export type InboxEntry = { id: string; at: string } & (
   { request: StoredRequest } | { exchange: StoredExchange }
 );
 
-export const reportsOf = (db: Db, approverId: string) =>
-  db.selectFrom('users').select('users.id').where('superiorId', '=', approverId);
-
 const findTeamLeave = prepared((db, p: DateRange & { approverId: string }) =>
   db
     .selectFrom('users as u')

@@ -10,41 +10,44 @@ import { findExchange, selectExchanges, type StoredExchange } from '../guard/exc
 import { findRequest, selectRequests, type StoredRequest } from '../leave/requests';
 import { findOwner } from '../people/users';
 import { notFound } from '../refusal';
-import { reportsOf, toApprovals, type InboxEntry } from './context';
+import { toApprovals, type InboxEntry } from './context';
 
 interface Inbox {
   approverId: string;
   now: string;
 }
 
-const isWaitingLeave = (db: Db, p: Inbox) =>
-  sql<boolean>`r."userId" in ${reportsOf(db, p.approverId)} and r.status = 'Pending'`;
+const isWaitingLeave = (p: Inbox) =>
+  sql<boolean>`u."superiorId" = ${p.approverId} and r.status = 'Pending'`;
 
-const isWaitingExchange = (db: Db, p: Inbox) =>
-  sql<boolean>`e."requesterId" in ${reportsOf(db, p.approverId)}
+const isWaitingExchange = (p: Inbox) =>
+  sql<boolean>`u."superiorId" = ${p.approverId}
     and e.status = 'AwaitingApproval' and e."lapsesAt" > ${p.now}`;
 
 const findWaitingLeave = prepared((db, p: Inbox & PageWindow) =>
   selectRequests(db)
-    .where(isWaitingLeave(db, p))
+    .innerJoin('users as u', 'u.id', 'r.userId')
+    .where(isWaitingLeave(p))
     .$call(inWindow(p, ['r.submittedAt', 'r.id'])),
 );
 
 const findWaitingExchanges = prepared((db, p: Inbox & PageWindow) =>
   selectExchanges(db)
-    .where(isWaitingExchange(db, p))
+    .innerJoin('users as u', 'u.id', 'e.requesterId')
+    .where(isWaitingExchange(p))
     .$call(inWindow(p, ['e.createdAt', 'e.id'])),
 );
 
 const countWaiting = preparedFirst((db, p: Inbox) => {
-  const count = db.fn.countAll().as('count');
-  const leave = db
-    .selectFrom('leaveRequests as r')
-    .select(count)
-    .where(isWaitingLeave(db, p))
+  const count = db.selectFrom('users as u').select(db.fn.countAll().as('count'));
+  const leave = count
+    .innerJoin('leaveRequests as r', 'r.userId', 'u.id')
+    .where(isWaitingLeave(p))
     // Always true, but it leads SQLite to the small index of waiting requests.
     .where('r.submittedAt', '>', '');
-  const swaps = db.selectFrom('guardExchanges as e').select(count).where(isWaitingExchange(db, p));
+  const swaps = count
+    .innerJoin('guardExchanges as e', 'e.requesterId', 'u.id')
+    .where(isWaitingExchange(p));
   return db.selectNoFrom(sql<number>`${leave} + ${swaps}`.as('total'));
 });
 
