@@ -135,7 +135,7 @@ test('colleagues are the other active users by name, with public details only', 
 
 test('a search ignores case, accents and word order, and has no wildcards', async () => {
   const { admin, employee, invite } = await startTeam();
-  await invite({ fullName: 'Zoë Ångström', employeeNo: 'N_707', email: 'hidden@example.org' });
+  await invite({ fullName: 'Zoë Ångström', employeeNo: 'N_707', email: 'hidden@köln.example' });
   await invite({ fullName: 'Ирина', employeeNo: 'NX707', department: '100% Yard!' });
   const found = async (q, by = employee, url = '/colleagues') =>
     namesOf((await by.read(`${url}?q=${encodeURIComponent(q)}`)).items);
@@ -143,7 +143,9 @@ test('a search ignores case, accents and word order, and has no wildcards', asyn
     expect(await found(q)).toEqual(['Zoë Ångström']);
   for (const q of ['ИРИ', '%', '!', 'nx٧٠٧']) expect(await found(q)).toEqual(['Ирина']);
   for (const q of ['hidden@', '\\', "' or 1=1"]) expect(await found(q)).toEqual([]);
-  expect(await found('hidden@', admin, '/admin/users')).toEqual(['Zoë Ångström']);
+  for (const q of ['hidden@', 'Hidden@Köln.example zoe']) {
+    expect(await found(q, admin, '/admin/users')).toEqual(['Zoë Ångström']);
+  }
 });
 
 test("the admin's list can be narrowed to active users or possible superiors", async () => {

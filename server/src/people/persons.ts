@@ -63,7 +63,7 @@ export async function listColleagues(
     .where('orgId', '=', viewer.orgId)
     .where('active', '=', 1)
     .where('id', '!=', viewer.id)
-    .where(matching(query.q, ['searchText']))
+    .where(matching(query.q, { text: 'searchText' }))
     .$call(inWindow(windowOf(query), ['sortName', 'id']))
     .execute();
   return mapPage(toPage(rows, query.limit, 'sortName'), toPerson);

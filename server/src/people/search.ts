@@ -1,4 +1,4 @@
-import { searchForm } from '@employee-leave/core/text';
+import { cleanIdentifier, searchForm } from '@employee-leave/core/text';
 import { sql, type SqlBool } from 'kysely';
 
 import type { UserRow } from '../db/tables';
@@ -14,27 +14,27 @@ export function searchColumns(user: Pick<UserRow, 'fullName' | 'employeeNo' | 'd
   };
 }
 
-/** A LIKE pattern for this very text, to be used with `escape '!'`. */
 const literally = (text: string) => text.replace(/[!%_]/g, '!$&');
+
+const like = (column: string, pattern: string) =>
+  sql<SqlBool>`${sql.ref(column)} like ${pattern} escape '!'`;
 
 /** True where the column is the text with any letters in place of those that have a case. */
 export function shapedLike(column: string, text: string) {
-  const pattern = literally(text).replace(/[\p{Lu}\p{Ll}]/gu, '_');
-  return sql<SqlBool>`${sql.ref(column)} like ${pattern} escape '!'`;
+  return like(column, literally(text).replace(/[\p{Lu}\p{Ll}]/gu, '_'));
 }
 
-/** True where each word of the search, in any order, is in one of the columns. */
-export function matching(search: string | undefined, columns: string[]) {
-  const text = sql.join(
-    columns.map((column) => sql.ref(column)),
-    sql` || ' ' || `,
-  );
+/** True where each word of the search, in any order, is in the search text or in the e-mail. */
+export function matching(search: string | undefined, columns: { text: string; email?: string }) {
   // "Lima, A." is two words.
-  const words = new Set(
-    searchForm(search ?? '')
-      .replace(/[,;\u060c]|\.(?= |$)/g, ' ')
-      .split(' '),
-  );
-  const tests = [...words].map((word) => sql`(${text}) like ${`%${literally(word)}%`} escape '!'`);
+  const words = cleanIdentifier(search ?? '')
+    .replace(/[,;\u060c]|\.(?= |$)/g, ' ')
+    .split(' ');
+  const tests = [...new Set(words)].map((word) => {
+    const inText = like(columns.text, `%${literally(searchForm(word))}%`);
+    if (!columns.email) return inText;
+    // An e-mail keeps its accents.
+    return sql`(${inText} or ${like(columns.email, `%${literally(word.toLowerCase())}%`)})`;
+  });
   return sql<SqlBool>`${sql.join(tests, sql` and `)}`;
 }

@@ -114,7 +114,7 @@ export async function listUsers(
   query: PageQuery & { q?: string; only?: 'active' | 'approvers' },
 ): Promise<Page<User>> {
   const rows = await usersWithApprovers(db, orgId)
-    .where(matching(query.q, ['u.searchText', 'u.email']))
+    .where(matching(query.q, { text: 'u.searchText', email: 'u.email' }))
     .$if(query.only !== undefined, (users) => users.where('u.active', '=', 1))
     .$if(query.only === 'approvers', (users) => users.where('u.role', '!=', 'employee'))
     .$call(inWindow(windowOf(query), ['u.sortName', 'u.id']))
