@@ -5,6 +5,7 @@ test.each([
   [' HTTPS://Leave.Example.org/app/ ', 'https://leave.example.org'],
   ['http://localhost:8080/app/history?x=1', 'http://localhost:8080'],
   ['leave.example.org:８４４３', 'https://leave.example.org:8443'],
+  ['Urlaub.Müller.de', 'https://urlaub.müller.de'],
   ['http://[::1]:8080', 'http://[::1]:8080'],
 ])('reads %s', (typed, origin) => {
   expect(typedServerAddress.parse(typed)).toBe(origin);
