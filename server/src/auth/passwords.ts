@@ -1,3 +1,4 @@
+import { searchForm } from '@employee-leave/core/text';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
@@ -11,7 +12,9 @@ const hashPassword = (password: string) => hashing(() => hash(password));
 
 export async function hashNewPassword(password: string, field: string): Promise<string> {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
-  if (dictionary['passwords-common'].includes(password.toLowerCase())) {
+  // A common password is no better in other digits or between spaces.
+  const plain = searchForm(password);
+  if (plain === '' || dictionary['passwords-common'].includes(plain)) {
     refuse('invalid', 'This password is too common. Choose one that is harder to guess', field);
   }
   return hashPassword(password);

@@ -77,7 +77,8 @@ test('a password has 8 to 128 characters and is not a common one', async () => {
   const { invite } = await start();
   const user = await invite();
   const set = (password) => outcome(user.put('/me/password', { password }));
-  for (const password of ['k3#vq9z', 'k'.repeat(129), 'password', 'PassWord1', '12345678']) {
+  const common = ['password', 'PassWord1', '12345678', '١٢٣٤٥٦٧٨', 'password ', ' '.repeat(8)];
+  for (const password of ['k3#vq9z', 'k'.repeat(129), ...common]) {
     expect(await set(password), password).toBe('400 invalid password');
   }
   expect(await set('🌙'.repeat(128))).toBe('204');
