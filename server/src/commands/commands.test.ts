@@ -1,4 +1,4 @@
-import { copyFileSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { chmodSync, copyFileSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
@@ -44,6 +44,20 @@ test('code and backup make no database in a wrong folder', async () => {
   await expect(backup({ dataDir }, `${dataDir}.db`)).rejects.toThrow(/no database in/);
   await expect(newSignInCode({ dataDir }, 'a@example.org')).rejects.toThrow(/no database in/);
   expect(existsSync(dataDir)).toBe(false);
+});
+
+test('a folder that is closed to this user is not called empty', async () => {
+  const dataDir = temporaryFolder();
+  chmodSync(dataDir, 0);
+  // Nothing is closed to root.
+  const isRoot = process.geteuid() === 0;
+  if (isRoot) process.seteuid('nobody');
+  try {
+    await expect(newSignInCode({ dataDir }, 'a@example.org')).rejects.toThrow(/server's user/);
+  } finally {
+    if (isRoot) process.seteuid(0);
+    chmodSync(dataDir, 0o700);
+  }
 });
 
 test('setup-code says when it makes a database, which is then not worth a backup', async () => {

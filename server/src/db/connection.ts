@@ -1,9 +1,9 @@
-import { chmodSync, existsSync, mkdirSync, readdirSync } from 'node:fs';
+import { chmodSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { DatabaseUnavailable } from './engine';
 import { migrate, NewerDatabase } from './migrate';
-import { openSqlite } from './sqlite';
+import { openSqlite, requireDriver } from './sqlite';
 import type { Db } from './tables';
 
 export interface DatabaseLocation {
@@ -17,8 +17,16 @@ export function sqlitePath(dataDir: string): string {
 
 /** For commands that would only mislead if they made an empty database in the wrong folder. */
 export function requireExistingDatabase({ dataDir, databaseUrl }: DatabaseLocation): void {
-  if (databaseUrl || existsSync(sqlitePath(dataDir))) return;
-  throw new Error(`There is no database in ${dataDir}. Set DATA_DIR to the server's data folder.`);
+  if (databaseUrl) return;
+  try {
+    statSync(sqlitePath(dataDir));
+  } catch (cause) {
+    const failure =
+      (cause as NodeJS.ErrnoException).code === 'EACCES'
+        ? `This user may not read the database in ${dataDir}. Run the command as the server's user.`
+        : `There is no database in ${dataDir}. Set DATA_DIR to the server's data folder.`;
+    throw new Error(failure, { cause });
+  }
 }
 
 async function openInFolder(dataDir: string): Promise<Db> {
@@ -48,6 +56,7 @@ async function openAtUrl(databaseUrl: string): Promise<Db> {
 
 /** Opens the database and brings its schema up to date. A failure names the setting to look at. */
 export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Db> {
+  if (!databaseUrl) requireDriver();
   try {
     return await (databaseUrl ? openAtUrl(databaseUrl) : openInFolder(dataDir));
   } catch (cause) {

@@ -21,6 +21,16 @@ export function isSqliteUnavailable(error: unknown): boolean {
   );
 }
 
+/** The driver's compiled part is missing where npm skipped its install script, or Node has changed. */
+export function requireDriver(): void {
+  try {
+    new Sqlite(':memory:').close();
+  } catch (cause) {
+    const remedy = 'Run "npm rebuild better-sqlite3" where the server is installed';
+    throw new Error(`The SQLite driver is not built for this Node. ${remedy}.`, { cause });
+  }
+}
+
 // A deferred transaction that has read fails at once when another process writes; this one waits.
 class ImmediateDriver extends SqliteDriver {
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {

@@ -67,6 +67,16 @@ test('a taken port is named in one line', async () => {
   );
 });
 
+test('an SQLite driver that does not load is named in one line', async () => {
+  const breakDriver = `const load = process.dlopen;
+    process.dlopen = (module, file) => load(module, file.replace('better_sqlite3', 'missing'));`;
+  const NODE_OPTIONS = `--import=data:text/javascript;base64,${btoa(breakDriver)}`;
+  await expectRefusal(
+    run(['serve'], { dataDir: temporaryFolder() }, { settings: { NODE_OPTIONS } }),
+    'npm rebuild better-sqlite3',
+  );
+});
+
 test("a newer release's database is refused in one line by each command that would write", async () => {
   const location = await emptyLocation();
   const db = await openTestDatabase(location);
