@@ -1,6 +1,9 @@
 import { isHeic, pictureRefusals } from '@employee-leave/core/picture-bytes';
 import pLimit from 'p-limit';
-import { execFile } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+import { finished } from 'node:stream/promises';
 import sharp from 'sharp';
 
 import { photoDecoder } from '../paths';
@@ -20,16 +23,20 @@ const oneAtATime = pLimit(1);
  * For photos that are held whole while they are decoded, which can take over 150 MB. In the server
  * each of sharp's threads would keep that memory; a process that ends gives it back.
  */
-function decodeApart(bytes: Buffer): Promise<Buffer | undefined> {
-  return new Promise((resolve, reject) => {
-    const options = { encoding: 'buffer', windowsHide: true } as const;
-    const decoder = execFile(process.execPath, [photoDecoder], options, (error, pixels) => {
-      if (!error) resolve(pixels);
-      else if (error.code === DAMAGED_EXIT_CODE) resolve(undefined);
-      else reject(error);
-    });
-    decoder.stdin?.on('error', reject).end(bytes);
+async function decodeApart(bytes: Buffer): Promise<Buffer | undefined> {
+  const decoder = spawn(process.execPath, [photoDecoder], {
+    stdio: ['pipe', 'pipe', 'ignore'],
+    // Out of the reach of Ctrl-C, after which the server still finishes its calls.
+    detached: true,
   });
+  const [[code], pixels] = await Promise.all([
+    once(decoder, 'close'),
+    buffer(decoder.stdout),
+    finished(decoder.stdin.end(bytes)),
+  ]);
+  if (code === DAMAGED_EXIT_CODE) return undefined;
+  if (code !== 0) throw new Error('The photo decoder ended early');
+  return pixels;
 }
 
 function refusePhoto(message: string): never {
