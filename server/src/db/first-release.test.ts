@@ -10,18 +10,19 @@ import {
   runOnPostgres,
   temporaryFolder,
 } from '../testing/database';
-import { approve, organisationForm } from '../testing/organisation';
+import { approve, invitationForm, organisationForm } from '../testing/organisation';
 import { quartersOf } from '../testing/photos';
-import { ok, startServer } from '../testing/server';
+import { ok, outcome, startServer } from '../testing/server';
 import { sqlitePath } from './connection';
 import known from './testing/release-0.1.0.json';
 
 const dump = readFileSync(new URL('testing/release-0.1.0.sql', import.meta.url), 'utf8');
+const rosterRead = known.reads.find(({ url }) => url === '/admin/guard-shifts');
 
-async function openDump() {
+async function openDump(edits = '') {
   if (!postgresUrl) {
     const dataDir = temporaryFolder();
-    new Sqlite(sqlitePath(dataDir)).exec(dump).close();
+    new Sqlite(sqlitePath(dataDir)).exec(dump + edits).close();
     return openTestDatabase({ dataDir });
   }
   const location = await emptyLocation();
@@ -29,7 +30,7 @@ async function openDump() {
     .replace(/ text\b/g, ' text collate "C"')
     .replace(/ blob\b/g, ' bytea')
     .replace(/ x'(?=[\da-f]+')/g, " '\\x");
-  await runOnPostgres(translated, location.databaseUrl);
+  await runOnPostgres(translated + edits, location.databaseUrl);
   return openTestDatabase(location);
 }
 
@@ -63,12 +64,29 @@ test('what the first release stored reads back whole, and can be worked on', asy
 
 test('a shift from the first release stays on the roster while it runs', async () => {
   const { client, setTime } = await startServer({ db: await openDump() });
-  const { token, url, body } = known.reads.find(({ url }) => url === '/admin/guard-shifts');
+  const { token, url, body } = rosterRead;
   // The first call keeps the session alive until the second.
   for (const now of ['2027-03-20T09:00:00Z', '2027-04-01T22:00:01Z']) {
     setTime(now);
     expect(await client(token).read(url), now).toMatchObject(body);
   }
+});
+
+test('names, numbers and e-mails from the first release match what is typed now', async () => {
+  const db = await openDump(`
+    update users set "fullName" = 'Kjær', "searchText" = 'kjær', email = 'o’neil@example.org'
+      where "employeeNo" = 'E5';
+    update users set email = 'mailto:user4@example.org' where "employeeNo" = 'E6';`);
+  const admin = (await startServer({ db })).client(rosterRead.token);
+  const emailsOf = async (q) => (await admin.read(`/admin/users?q=${q}`)).items.map((u) => u.email);
+
+  expect(await emailsOf('Kj%C3%A6r')).toEqual(["o'neil@example.org"]);
+  expect(await emailsOf('user4')).toEqual(['user4@example.org', 'mailto:user4@example.org']);
+  const invited = admin.post(
+    '/admin/users',
+    invitationForm({ email: 'new@example.org', employeeNo: 'e5' }),
+  );
+  expect(await outcome(invited)).toBe('409 duplicate employeeNo');
 });
 
 test.skipIf(postgresUrl)(

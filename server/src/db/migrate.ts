@@ -3,12 +3,13 @@ import { sql } from 'kysely';
 import { engineOf, type Engine } from './engine';
 import { initialSchema } from './migrations/001-initial-schema';
 import { fasterLists } from './migrations/002-faster-lists';
+import { widerMatching } from './migrations/003-wider-matching';
 import type { Db } from './tables';
 
 export type Migration = (db: Db, engine: Engine) => Promise<void>;
 
 /** Append only: a database's version is the number of these that it has run. */
-export const migrations: readonly Migration[] = [initialSchema, fasterLists];
+export const migrations: readonly Migration[] = [initialSchema, fasterLists, widerMatching];
 
 export class NewerDatabase extends Error {}
 

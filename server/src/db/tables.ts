@@ -35,6 +35,8 @@ export interface UserRow {
   createdAt: string;
   sortName: string;
   searchText: string;
+  /** The employee number without its letter case. */
+  numberKey: string;
   passwordHash: string | null;
   codeHash: string | null;
   codeExpiresAt: string | null;

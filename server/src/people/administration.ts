@@ -16,23 +16,14 @@ import type { UserRow } from '../db/tables';
 import { cancelExchangesOfUser } from '../guard/exchanges';
 import { setAllowance } from '../leave/allowances';
 import { notFound, refuse } from '../refusal';
-import { shapedLike } from './search';
+import { numberKeyOf } from './search';
 import { findOwner, findUserRow, insertUser, readUser, updateUser } from './users';
 
 const members = ({ db, org }: Locked) =>
   db.selectFrom('users').select('id').where('orgId', '=', org.id).limit(1);
 
-// Letter case is compared here, since the two engines fold it differently.
-async function refuseTakenNumber({ db, org }: Locked, employeeNo: string, own?: string) {
-  const similar = await db
-    .selectFrom('users')
-    .select('employeeNo')
-    .where('orgId', '=', org.id)
-    .where(shapedLike('employeeNo', employeeNo))
-    .execute();
-  const isSame = (other: string) =>
-    other !== own && other.toUpperCase() === employeeNo.toUpperCase();
-  if (similar.some((user) => isSame(user.employeeNo))) {
+async function refuseTakenNumber(locked: Locked, employeeNo: string): Promise<void> {
+  if (await members(locked).where('numberKey', '=', numberKeyOf(employeeNo)).executeTakeFirst()) {
     refuse('duplicate', 'Someone already has this employee number', 'employeeNo');
   }
 }
@@ -100,8 +91,8 @@ export async function changeUser(locked: Locked, id: string, changes: UserChange
   const next = { ...user, ...changes, active: toFlag(changes.active ?? user.active === 1) };
 
   if (next.email !== user.email) await refuseTakenEmail(db, next.email, 'email');
-  if (next.employeeNo !== user.employeeNo) {
-    await refuseTakenNumber(locked, next.employeeNo, user.employeeNo);
+  if (numberKeyOf(next.employeeNo) !== user.numberKey) {
+    await refuseTakenNumber(locked, next.employeeNo);
   }
   if (next.superiorId && next.superiorId !== user.superiorId) {
     await checkSuperior(locked, next.superiorId, user.id);

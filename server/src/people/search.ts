@@ -6,11 +6,14 @@ import type { UserRow } from '../db/tables';
 // Some characters unfold into many, and PostgreSQL limits the size of an index entry.
 const MAX_SORT_LENGTH = 200;
 
+export const numberKeyOf = (employeeNo: string) => cleanIdentifier(employeeNo).toUpperCase();
+
 /** Letter case and accents are folded before storing, since the two engines fold differently. */
 export function searchColumns(user: Pick<UserRow, 'fullName' | 'employeeNo' | 'department'>) {
   return {
     sortName: Array.from(searchForm(user.fullName)).slice(0, MAX_SORT_LENGTH).join(''),
     searchText: [user.fullName, user.employeeNo, user.department].map(searchForm).join(' '),
+    numberKey: numberKeyOf(user.employeeNo),
   };
 }
 
@@ -18,11 +21,6 @@ const literally = (text: string) => text.replace(/[!%_]/g, '!$&');
 
 const like = (column: string, pattern: string) =>
   sql<SqlBool>`${sql.ref(column)} like ${pattern} escape '!'`;
-
-/** True where the column is the text with any letters in place of those that have a case. */
-export function shapedLike(column: string, text: string) {
-  return like(column, literally(text).replace(/[\p{Lu}\p{Ll}]/gu, '_'));
-}
 
 /** True where each word of the search, in any order, is in the search text or in the e-mail. */
 export function matching(search: string | undefined, columns: { text: string; email?: string }) {
