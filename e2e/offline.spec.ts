@@ -1,4 +1,13 @@
-import { decide, expect, expectAccessible, openTab, shown, signIn, test } from './support';
+import {
+  decide,
+  expect,
+  expectAccessible,
+  fillLeave,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from './support';
 import { untilSaved } from './support/device';
 
 const banner = (page) => shown(page, 'Offline, showing saved data').last();
@@ -20,9 +29,10 @@ test('check 9: in airplane mode History shows saved items and the banner, and su
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Rejected' }).click();
-  await expect(shown(page, 'Nothing saved on this device yet')).toBeVisible();
+  await expect(shown(page, 'No requests match')).toBeVisible();
   await openTab(page, 'Home');
-  await page.getByRole('button', { name: 'New leave' }).click();
+  await fillLeave(page, org.week(1));
+  await expect(shown(page, /^As of/)).toBeVisible();
   const submit = page.getByRole('button', { name: 'Submit request' });
   await expect(submit).toBeDisabled();
 

@@ -10,6 +10,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { colors, floatingShadow, fonts } from '@/constants/theme';
 import { useApprovals } from '@/hooks/api/approvals';
 import { useExchanges } from '@/hooks/api/guard';
+import { refreshesOnVisit } from '@/hooks/api/long-lists';
 import { useRefreshInView } from '@/hooks/api/queries';
 import { haptics } from '@/utils/haptics';
 
@@ -74,9 +75,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   // The badges, the user and the organisation belong to no one tab, so each visit refreshes them.
   const inView = useIsFocused();
-  const refresh = useEffectEvent(useRefreshInView());
+  const refresh = useRefreshInView();
+  const onVisit = useEffectEvent(() => refresh(refreshesOnVisit));
   useEffect(() => {
-    if (inView) void refresh();
+    if (inView) void onVisit();
   }, [inView, state.index]);
 
   return (
@@ -99,7 +101,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             waiting={waiting[name]}
             onPress={() => {
               haptics.tap();
-              navigation.navigate(name);
+              // A browser has no pull to refresh.
+              if (index === state.index) void refresh();
+              else navigation.navigate(name);
             }}
           />
         ))}

@@ -13,13 +13,13 @@ import { signOut } from '@/hooks/auth/sign-out';
 export function AccountProvider({ children }: { children: ReactNode }) {
   const { data: me, error: meError } = useMe();
   const { data: org, error: orgError } = useOrg();
-  const refetch = useRefreshInView();
+  const refresh = useRefreshInView();
   const account = useMemo(() => me && org && { me, org }, [me, org]);
 
   if (account) return <AccountContext value={account}>{children}</AccountContext>;
   return (
     <View className="flex-1 justify-center bg-page">
-      <NotLoaded query={{ error: meError ?? orgError, refetch }} />
+      <NotLoaded query={{ error: meError ?? orgError, refetch: () => refresh() }} />
       <Button label="Sign out" variant="link" onPress={signOut} />
     </View>
   );

@@ -30,7 +30,7 @@ export function RowCard({ children }: { children: ReactNode }) {
 }
 
 /** A label and its value. A long value drops below the label. */
-export function FactRow({ label, value }: { label: string; value: string }) {
+export function FactRow({ label, value, note }: { label: string; value: string; note?: string }) {
   return (
     <View
       accessible
@@ -42,6 +42,11 @@ export function FactRow({ label, value }: { label: string; value: string }) {
       <Text weight="semibold" selectable className="max-w-full shrink">
         {value}
       </Text>
+      {!!note && (
+        <Text size="small" tone="amber" className="w-full">
+          {note}
+        </Text>
+      )}
     </View>
   );
 }

@@ -6,18 +6,12 @@ import { colors } from '@/constants/theme';
 import { RowCard } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Row';
+import type { ChoiceProps } from './Segments';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface Props<Value> {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
 /** A pill on a navy header that opens its choices in a sheet. */
-export function HeaderMenu<Value>({ label, options, value, onChange }: Props<Value>) {
+export function HeaderMenu<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value)?.label;
   return (

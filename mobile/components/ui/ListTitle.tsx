@@ -2,11 +2,22 @@ import { View } from 'react-native';
 
 import { SectionTitle, Text } from './Text';
 
-export function ListTitle({ title, total }: { title: string; total?: number }) {
+interface Props {
+  title: string;
+  total?: number;
+  /** Takes the total's place while the list may be old. */
+  asOf?: string;
+}
+
+export function ListTitle({ title, total, asOf }: Props) {
   return (
     <View className="min-h-5 flex-row flex-wrap items-center justify-between gap-x-3">
       <SectionTitle>{title}</SectionTitle>
-      {total !== undefined && <Text size="small" tone="soft">{`${total} total`}</Text>}
+      {total !== undefined && (
+        <Text size="small" tone="soft">
+          {asOf ?? `${total} total`}
+        </Text>
+      )}
     </View>
   );
 }

@@ -85,7 +85,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
       windowSize={7}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      refreshControl={usePullToRefresh()}
+      refreshControl={usePullToRefresh({ onPull: shorten })}
       contentContainerStyle={{ padding: PAGE_MARGIN, paddingBottom: useBottomClearance() }}
     />
   );

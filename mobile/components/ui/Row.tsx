@@ -13,6 +13,8 @@ interface Props {
   leading?: ReactNode;
   /** A pill or a figure. Without one, a row that can be pressed shows a chevron. */
   trailing?: ReactNode;
+  /** Keeps the chevron beside `trailing`. */
+  chevron?: boolean;
   /** Further lines under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -20,12 +22,13 @@ interface Props {
 
 const layout = 'min-h-12 flex-row items-center gap-3 px-3.5 py-3';
 
-export function Row({ title, subtitle, leading, trailing, children, onPress }: Props) {
+export function Row(props: Props) {
+  const { title, subtitle, leading, trailing, chevron = !trailing, children, onPress } = props;
   const content = (
     <>
       {leading && <View className={children ? 'self-start' : 'self-center'}>{leading}</View>}
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className="shrink grow basis-[6rem]">
+        <View className="shrink grow basis-[7rem]">
           <Text weight="semibold" className="max-w-full self-start">
             {title}
           </Text>
@@ -48,7 +51,7 @@ export function Row({ title, subtitle, leading, trailing, children, onPress }: P
       className={`${layout} -outline-offset-2 active:bg-fill`}
     >
       {content}
-      {!trailing && <Icon name="chevron-forward" size={18} color={colors.ink.faint} />}
+      {chevron && <Icon name="chevron-forward" size={18} color={colors.ink.faint} />}
     </Pressable>
   );
 }

@@ -16,10 +16,14 @@ export function useBottomClearance(): number {
 }
 
 /** Pull to refresh, for all that is in view. */
-export function usePullToRefresh(tintColor: string = colors.navy) {
+export function usePullToRefresh({
+  tintColor = colors.navy,
+  onPull,
+}: { tintColor?: string; onPull?: () => void } = {}) {
   const refresh = useRefreshInView();
   const [refreshing, setRefreshing] = useState(false);
   async function onRefresh() {
+    onPull?.();
     setRefreshing(true);
     await refresh();
     setRefreshing(false);

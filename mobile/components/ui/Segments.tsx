@@ -2,7 +2,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 
 import { Text } from './Text';
 
-interface Props<Value> {
+export interface ChoiceProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -10,7 +10,7 @@ interface Props<Value> {
 }
 
 /** Underlined tabs at the top of a card. They scroll where they do not fit. */
-export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+export function Segments<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
     <ScrollView
       horizontal

@@ -1,10 +1,11 @@
 import type { Approval, ApprovalPage, Decision } from '@employee-leave/core/schemas/approvals';
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/auth/account';
 
-import { api } from './client';
-import { useApiQuery, useChange, useListedItem, usePagedQuery } from './queries';
+import { api, call } from './client';
+import { useListedItem, useListEdits } from './list-edits';
+import { useApiQuery, useChange, usePagedQuery } from './queries';
+import { useAsOf } from './useAsOf';
 
 const KEY = 'approvals';
 const pathOf = (id: string) => `/approvals/${encodeURIComponent(id)}`;
@@ -20,39 +21,36 @@ export function useApprovals() {
   });
 }
 
+export const awaitsDecision = ({ status }: Approval) =>
+  status === 'Pending' || status === 'AwaitingApproval';
+
 export function useApproval(id: string) {
+  const { replace, remove } = useListEdits<Approval>(KEY);
   const query = useApiQuery({
     queryKey: [KEY, 'detail', id],
-    queryFn: () => api.get<Approval>(pathOf(id)),
+    async queryFn({ signal }) {
+      const approval = await call<Approval>({ url: pathOf(id), signal });
+      if (awaitsDecision(approval)) replace(approval);
+      else remove(id);
+      return approval;
+    },
     gcTime: 0,
   });
-  const listed = useListedItem<Approval>(KEY, id);
-  // After a reassignment the item is someone else's, whatever the inbox still holds.
+  const { listed, listedAt } = useListedItem<Approval>(KEY, id);
+  const { data, error, dataUpdatedAt, isFetching } = query;
   return {
     query,
-    approval: query.error?.code === 'not_found' ? undefined : (query.data ?? listed),
+    // After a reassignment the item is someone else's, whatever the inbox still holds.
+    approval: error?.code === 'not_found' ? undefined : (data ?? listed),
+    asOf: useAsOf({ dataUpdatedAt: dataUpdatedAt || listedAt, isRefetching: isFetching, error }),
   };
 }
 
-function without(id: string, inbox: InfiniteData<ApprovalPage>): InfiniteData<ApprovalPage> {
-  if (!inbox.pages.some(({ items }) => items.some((item) => item.id === id))) return inbox;
-  const pages = inbox.pages.map((page) => ({
-    ...page,
-    items: page.items.filter((item) => item.id !== id),
-    total: page.total - 1,
-  }));
-  return { ...inbox, pages };
-}
-
 export function useDecide(id: string) {
-  const queryClient = useQueryClient();
+  const { remove } = useListEdits(KEY);
   return useChange(
     (decision: Decision) => api.post(`${pathOf(id)}/decision`, decision),
     // The inbox must not offer the item again while it refreshes.
-    () =>
-      queryClient.setQueriesData<InfiniteData<ApprovalPage>>(
-        { queryKey: [KEY, 'list'] },
-        (inbox) => inbox && without(id, inbox),
-      ),
+    () => remove(id),
   );
 }

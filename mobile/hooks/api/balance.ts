@@ -13,7 +13,7 @@ export function useBalance(year: number, userId?: string) {
     queryFn: () => api.get<Balance>('/balance', { year, userId }),
     // An allowance is edited from these figures, so someone else's are never an old copy.
     gcTime: userId ? 0 : Infinity,
-    // It is always refreshed. `isStale` says whether the figure in hand needs a caveat meanwhile.
+    // Each visit refreshes it. `isStale` says whether the figure in hand needs its time beside it.
     staleTime: 60_000,
     refetchOnMount: 'always',
     refetchOnWindowFocus: 'always',

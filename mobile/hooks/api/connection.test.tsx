@@ -130,3 +130,15 @@ test('after a change, neither the old balance nor an answer from before it passe
   await pass(10);
   expect(screen.getByText(/^As of/)).toBeOnTheScreen();
 });
+
+test('left open, the balance gains its time, and tapping its tab refreshes it', async () => {
+  await openApp();
+  standIn.data.balances = [balance({ remaining: 7 })];
+  expect(screen.queryByText(/^As of/)).toBeNull();
+  await pass(61_000);
+  expect(screen.getByText(/^As of/)).toBeOnTheScreen();
+
+  await press('Home', 'tab');
+  expect(await screen.findByText('7 days remaining')).toBeOnTheScreen();
+  expect(screen.queryByText(/^As of/)).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { yearOf } from '@employee-leave/core/calendar-date';
 import type { LeaveStatus } from '@employee-leave/core/leave/status';
 import type {
   LeaveRequest,
@@ -6,12 +7,13 @@ import type {
   NewLeaveRequest,
   SubmittedLeave,
 } from '@employee-leave/core/schemas/leave';
-import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 
 import { api, call } from './client';
-import { listKey, useApiQuery, useChange, useListedItem, usePagedQuery } from './queries';
+import { useListedItem, useListEdits } from './list-edits';
+import { listKey, useApiQuery, useChange, usePagedQuery } from './queries';
 
 const KEY = 'leave';
 const history = { key: KEY, url: '/leave-requests' };
@@ -23,47 +25,56 @@ export interface HistoryFilter {
   year?: number;
 }
 
-export function useHistory(filter: HistoryFilter) {
-  return usePagedQuery<LeaveRequestPage>({ ...history, params: filter, saved: true });
+/** A history that fits one page is filtered on the device, so each filter works offline. */
+export function useHistory({ status, year }: HistoryFilter = {}) {
+  const whole = usePagedQuery<LeaveRequestPage>({ ...history, saved: true });
+  const onDevice = whole.firstPage?.nextCursor === null;
+  const fromServer = usePagedQuery<LeaveRequestPage>({
+    ...history,
+    params: { status, year },
+    saved: true,
+    enabled: !onDevice,
+  });
+  const matches = useMemo(
+    () =>
+      whole.items.filter(
+        (request) =>
+          (!status || request.status === status) && (!year || yearOf(request.startDate) === year),
+      ),
+    [whole.items, status, year],
+  );
+  return onDevice
+    ? { ...whole, items: matches, total: matches.length }
+    : { ...fromServer, total: fromServer.firstPage?.total };
+}
+
+/** Each fetch of a request reaches the lists too, so where they differ the list has moved on. */
+function isOutdated(detail: LeaveRequest, listed: LeaveRequest): boolean {
+  return (
+    (detail.status === 'Pending' && listed.status !== 'Pending') || detail.days !== listed.days
+  );
 }
 
 /** `request` may come from a list, and so lack the timeline, until `query` has its answer. */
 export function useLeaveRequest(id: string) {
+  const { replace } = useListEdits<LeaveRequest>(KEY);
   const query = useApiQuery({
     queryKey: detailKey(id),
-    queryFn: () => api.get<LeaveRequestDetail>(pathOf(id)),
+    async queryFn({ signal }) {
+      const request = await call<LeaveRequestDetail>({ url: pathOf(id), signal });
+      replace(request);
+      return request;
+    },
     meta: { saved: true },
   });
-  const listed = useListedItem<LeaveRequest>(KEY, id);
-  // A decision is final, so a list that knows of one is newer than a detail that does not.
-  const outdated = query.data?.status === 'Pending' && !!listed && listed.status !== 'Pending';
-  const detail = outdated ? undefined : query.data;
+  const { listed } = useListedItem<LeaveRequest>(KEY, id);
+  const detail = query.data && listed && isOutdated(query.data, listed) ? undefined : query.data;
   return { query, detail, request: detail ?? listed };
-}
-
-/** Puts the server's answer into History, which then has it even if the connection drops next. */
-function useKeepInHistory() {
-  const queryClient = useQueryClient();
-  return (requests: LeaveRequest[]) =>
-    queryClient.setQueryData<InfiniteData<LeaveRequestPage>>(listKey(history), (loaded) => {
-      if (!loaded) return loaded;
-      const listed = new Set(loaded.pages.flatMap(({ items }) => items.map(({ id }) => id)));
-      const added = requests.filter(({ id, status }) => status === 'Pending' && !listed.has(id));
-      const pages = loaded.pages.map((page, index) => ({
-        ...page,
-        total: page.total + added.length,
-        items: [
-          ...(index === 0 ? added : []),
-          ...page.items.map((item) => requests.find(({ id }) => id === item.id) ?? item),
-        ],
-      }));
-      return { ...loaded, pages };
-    });
 }
 
 /** Sending the same request again reuses its key, so a retry after a timeout files nothing twice. */
 export function useSubmitLeave() {
-  const keepInHistory = useKeepInHistory();
+  const { prepend } = useListEdits<LeaveRequest>(KEY);
   const last = useRef({ body: '', key: '' });
   function send(data: NewLeaveRequest) {
     const body = JSON.stringify(data);
@@ -71,17 +82,17 @@ export function useSubmitLeave() {
     const headers = { 'Idempotency-Key': last.current.key };
     return call<SubmittedLeave>({ method: 'POST', url: history.url, data, headers });
   }
-  return useChange(send, ({ items }) => keepInHistory(items));
+  return useChange(send, ({ items }) => prepend(listKey(history), items));
 }
 
 export function useCancelLeave() {
   const queryClient = useQueryClient();
-  const keepInHistory = useKeepInHistory();
+  const { replace } = useListEdits<LeaveRequest>(KEY);
   return useChange(
     (id: string) => api.post<LeaveRequestDetail>(`${pathOf(id)}/cancel`),
     (request) => {
       queryClient.setQueryData(detailKey(request.id), request);
-      keepInHistory([request]);
+      replace(request);
     },
   );
 }

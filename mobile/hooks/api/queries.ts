@@ -7,6 +7,7 @@ import {
   useQueryClient,
   hashKey,
   type InfiniteData,
+  type QueryFilters,
   type QueryKey,
   type UseQueryOptions,
 } from '@tanstack/react-query';
@@ -14,9 +15,9 @@ import { createContext, useCallback, useContext, useMemo } from 'react';
 
 import type { ApiError } from './api-error';
 import { api } from './client';
+import { isLongList, PAGES_KEPT, refreshesOnVisit } from './long-lists';
 
 const UNSAVED_LIFETIME_MS = 5 * 60_000;
-const PAGES_KEPT = 2;
 
 /** False under a screen that another covers. Its queries rest, and refresh when it returns. */
 export const ScreenInViewContext = createContext(true);
@@ -47,7 +48,7 @@ function useShorten(queryKey: QueryKey) {
   return useCallback(() => {
     const list = queryClient.getQueryCache().get<InfiniteData<unknown>>(hash);
     const data = list?.state.data;
-    if (!data || data.pages.length <= PAGES_KEPT) return;
+    if (!data || !isLongList(list)) return;
     const pages = data.pages.slice(0, PAGES_KEPT);
     // A refresh under way would bring the dropped pages back.
     void list.cancel({ revert: true });
@@ -65,6 +66,7 @@ export function usePagedQuery<Result extends Page<unknown>>(options: PagedOption
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepWhileLoading ? keepPreviousData : undefined,
     subscribed: useContext(ScreenInViewContext),
+    refetchOnMount: refreshesOnVisit,
     gcTime: saved ? Infinity : UNSAVED_LIFETIME_MS,
     meta: { saved },
     enabled,
@@ -89,18 +91,6 @@ export async function fetchAll<Item>(url: string, params?: object): Promise<Item
   return items;
 }
 
-/** Finds a record in the lists already loaded, so that its own screen opens filled, also offline. */
-export function useListedItem<Item extends { id: string }>(key: string, id: string) {
-  const lists: QueryKey = [key, 'list'];
-  return useQueryClient()
-    .getQueryCache()
-    .findAll({ queryKey: lists })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap((query) => (query.state.data as { pages: Page<Item>[] } | undefined)?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find((item) => item.id === id);
-}
-
 /**
  * Sends a change, then refreshes all that is in view and marks the rest as stale. A failure does
  * so too: a refusal often means that the screen was out of date, and a timeout may have gone through.
@@ -121,5 +111,6 @@ export function useChange<Input, Result>(
 /** Refetches what is in view, and joins a refresh that is already under way. */
 export function useRefreshInView() {
   const queryClient = useQueryClient();
-  return () => queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+  return (predicate?: QueryFilters['predicate']) =>
+    queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
 }

@@ -1,12 +1,13 @@
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
+import { isPaged, PAGES_KEPT } from './long-lists';
+
 type SavedQuery = DehydratedState['queries'][number];
 
 // Android cannot read back a stored value above 2 MB.
 const MAX_BYTES = 1_000_000;
 const MAX_LIST_BYTES = MAX_BYTES / 5;
-const MAX_PAGES = 4;
 const MAX_QUERIES = 100;
 
 const bytesIn = (value: unknown) => new TextEncoder().encode(JSON.stringify(value)).length;
@@ -14,14 +15,12 @@ const bytesIn = (value: unknown) => new TextEncoder().encode(JSON.stringify(valu
 const has = <Key extends string>(value: unknown, key: Key): value is Record<Key, unknown> =>
   typeof value === 'object' && value !== null && key in value;
 
-const isPaged = (data: unknown): data is InfiniteData<unknown> => has(data, 'pages');
-
 function isOthersLeave(record: unknown, userId: string): boolean {
   return has(record, 'reason') && !(has(record, 'userId') && record.userId === userId);
 }
 
 function firstPages({ pages, pageParams }: InfiniteData<unknown>) {
-  let count = MAX_PAGES;
+  let count = PAGES_KEPT;
   while (count > 1 && bytesIn(pages.slice(0, count)) > MAX_LIST_BYTES) count -= 1;
   return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
 }

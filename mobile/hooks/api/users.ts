@@ -13,8 +13,9 @@ import { useAccount } from '@/hooks/auth/account';
 import { signOut } from '@/hooks/auth/sign-out';
 
 import { api } from './client';
+import { useListedItem, useListEdits } from './list-edits';
 import { meKey } from './me';
-import { useApiQuery, useChange, useListedItem, usePagedQuery } from './queries';
+import { useApiQuery, useChange, usePagedQuery } from './queries';
 
 const KEY = 'users';
 const detailKey = (id: string) => [KEY, 'detail', id];
@@ -32,7 +33,7 @@ export function useUsers(search = '') {
 
 export function useUser(id: string) {
   const query = useApiQuery({ queryKey: detailKey(id), queryFn: () => api.get<User>(pathOf(id)) });
-  const listed = useListedItem<User>(KEY, id);
+  const { listed } = useListedItem<User>(KEY, id);
   return { query, user: query.data ?? listed };
 }
 
@@ -43,10 +44,12 @@ export function useInviteUser() {
 export function useChangeUser(id: string) {
   const queryClient = useQueryClient();
   const { me } = useAccount();
+  const { replace } = useListEdits<User>(KEY);
   return useChange(
     (changes: UserChanges) => api.patch<User>(pathOf(id), changes),
     (user) => {
       queryClient.setQueryData(detailKey(id), user);
+      replace(user);
       if (user.id !== me.id) return;
       // An admin who gave up the role leaves the admin screens before these are refused.
       if (user.active) queryClient.setQueryData(meKey, user);

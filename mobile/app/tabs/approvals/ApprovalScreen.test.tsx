@@ -61,3 +61,24 @@ test("a night shift in the leave shows both its dates on the organisation's cloc
   await openApproval({ shifts: [shift] });
   expect(await screen.findByText('Sat 27 Mar, 22:00 – Sun 28 Mar, 06:00')).toBeOnTheScreen();
 });
+
+test('on a slow link, balances from before a decision carry their time', async () => {
+  await openApproval();
+  standIn.data.approvals.unshift(leaveApproval(2, { leaveTypeName: 'Study leave' }));
+  await press('Back');
+  await screen.findByText('Study leave');
+  await press(/Annual leave/);
+  await screen.findByText('12 → 7');
+  expect(screen.queryByText(/^As of/)).toBeNull();
+
+  for (const route of ['GET /approvals', 'GET /approvals/:id']) {
+    standIn.on(route, () => new Promise(() => {}));
+  }
+  await press('Approve');
+  await press('Yes, approve');
+  await screen.findByRole('tab', { name: 'Approvals, 1 waiting' });
+  await screen.findByText(/^As of/);
+  await press(/Study leave/);
+  await screen.findByText('12 → 7');
+  expect(await screen.findByText(/^As of/)).toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { StatusPill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { confirmSuccess } from '@/components/ui/Toast';
-import { useApproval, useDecide } from '@/hooks/api/approvals';
+import { awaitsDecision, useApproval, useDecide } from '@/hooks/api/approvals';
 import { useOffline } from '@/hooks/api/connection';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
@@ -27,7 +27,7 @@ const schema = decision.superRefine((answer, context) => {
 
 const defaultValues = { approve: true, note: '' };
 
-function DecisionForm({ approval }: { approval: Approval }) {
+function DecisionForm({ approval, asOf }: { approval: Approval; asOf?: string }) {
   const navigation = useNavigation();
   const offline = useOffline();
   const decide = useDecide(approval.id);
@@ -41,7 +41,7 @@ function DecisionForm({ approval }: { approval: Approval }) {
       navigation.navigate('Tabs', { screen: 'Approvals' }, { pop: true });
     },
   });
-  const open = approval.status === 'Pending' || approval.status === 'AwaitingApproval';
+  const open = awaitsDecision(approval);
   const { approve, note } = form.values;
 
   function answer(approving: boolean) {
@@ -75,7 +75,7 @@ function DecisionForm({ approval }: { approval: Approval }) {
           </>
         }
       >
-        <ApprovalFacts approval={approval} />
+        <ApprovalFacts approval={approval} asOf={asOf} />
         {approval.kind === 'leave' && (
           <OtherParts
             parts={approval.otherParts}
@@ -98,7 +98,7 @@ function DecisionForm({ approval }: { approval: Approval }) {
 }
 
 export function ApprovalScreen({ route }: StaticScreenProps<{ id: string }>) {
-  const { query, approval } = useApproval(route.params.id);
+  const { query, approval, asOf } = useApproval(route.params.id);
   return (
     <Screen
       title="Approval"
@@ -106,7 +106,7 @@ export function ApprovalScreen({ route }: StaticScreenProps<{ id: string }>) {
       action={approval && <StatusPill status={approval.status} />}
     >
       {approval ? (
-        <DecisionForm key={approval.id} approval={approval} />
+        <DecisionForm key={approval.id} approval={approval} asOf={asOf} />
       ) : (
         <NotLoaded query={query} />
       )}

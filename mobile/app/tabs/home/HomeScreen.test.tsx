@@ -46,3 +46,9 @@ test('a balance that could not be refreshed says when it is from', async () => {
   expect(await screen.findByText(/^As of/)).toBeOnTheScreen();
   expect(screen.getByText('12 days remaining')).toBeOnTheScreen();
 });
+
+test('a year without days says who sets them', async () => {
+  standIn.data.balances = [balance({ entitledDays: 0, remaining: 0 })];
+  await openApp();
+  expect(screen.getByText('Your administrator has set no days for 2027')).toBeOnTheScreen();
+});

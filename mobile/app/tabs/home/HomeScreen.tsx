@@ -22,7 +22,6 @@ import { BalanceCard } from './components/BalanceCard';
 import { Greeting } from './components/Greeting';
 import { RequestCounts } from './components/RequestCounts';
 import { Shortcuts } from './components/Shortcuts';
-import { useBalanceCaveat } from './components/useBalanceCaveat';
 
 function WaitingForDecision() {
   const navigation = useNavigation();
@@ -34,6 +33,7 @@ function WaitingForDecision() {
         leading={<IconDisc name="checkmark-done" />}
         title="Waiting for your decision"
         trailing={<Pill tint="red" label={String(waiting)} />}
+        chevron
         onPress={() => navigation.navigate('Tabs', { screen: 'Approvals' })}
       />
     </Card>
@@ -42,7 +42,7 @@ function WaitingForDecision() {
 
 /** Fetches what History and the leave form show, so that both open filled, also offline. */
 function Prefetch() {
-  useHistory({});
+  useHistory();
   useLeaveBasis();
   return null;
 }
@@ -57,10 +57,13 @@ export function HomeScreen() {
       <ScreenStatusBar onNavy />
       <Prefetch />
       <OfflineBanner />
-      <ScrollView refreshControl={usePullToRefresh(colors.white)} contentContainerClassName="grow">
+      <ScrollView
+        refreshControl={usePullToRefresh({ tintColor: colors.white })}
+        contentContainerClassName="grow"
+      >
         <View className="gap-4 p-4 pt-6">
           <Greeting />
-          <BalanceCard year={year} balance={balance.data} caveat={useBalanceCaveat(balance)} />
+          <BalanceCard year={year} query={balance} />
         </View>
         <View
           className="grow gap-3 rounded-t-bar bg-page p-3.5"

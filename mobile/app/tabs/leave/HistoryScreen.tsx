@@ -11,6 +11,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useHistory } from '@/hooks/api/leave';
+import { useAsOf } from '@/hooks/api/useAsOf';
 import { useAccount } from '@/hooks/auth/account';
 
 import { RequestRow } from './components/RequestRow';
@@ -36,6 +37,7 @@ export function HistoryScreen() {
   const [status, setStatus] = useState<LeaveStatus>();
   const [year, setYear] = useState<number>();
   const history = useHistory({ status, year });
+  const asOf = useAsOf(history.query);
   const open = useCallback((id: string) => navigation.navigate('Request', { id }), [navigation]);
 
   return (
@@ -47,7 +49,7 @@ export function HistoryScreen() {
     >
       <PagedList
         list={history}
-        above={<ListTitle title="Requests" total={history.firstPage?.total} />}
+        above={<ListTitle title="Requests" total={history.total} asOf={asOf} />}
         cardHeader={
           <Segments label="Status" options={statusOptions} value={status} onChange={setStatus} />
         }

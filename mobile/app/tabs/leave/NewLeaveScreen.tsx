@@ -5,15 +5,14 @@ import { z } from 'zod';
 
 import { DateField } from '@/components/form/DateField';
 import { FieldRow, halfRow } from '@/components/form/FormBody';
+import { FormNotLoaded } from '@/components/form/FormNotLoaded';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PersonField } from '@/components/form/PersonField';
 import { SelectField } from '@/components/form/SelectField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { NoteField } from '@/components/form/TextField';
-import { NotLoaded } from '@/components/ui/EmptyState';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { NoApproverPanel } from '@/components/ui/NoApproverPanel';
-import { Screen } from '@/components/ui/Screen';
 import { confirmSuccess } from '@/components/ui/Toast';
 import { useSubmitLeave } from '@/hooks/api/leave';
 import { useAccount } from '@/hooks/auth/account';
@@ -107,7 +106,7 @@ function LeaveForm({ types }: { types: LeaveType[] }) {
         disabled={values.startDate !== values.endDate}
         {...field('halfDay')}
       />
-      {(preview.parts.length > 0 || !preview.problem) && <PreviewPanel parts={preview.parts} />}
+      {(preview.parts.length > 0 || !preview.problem) && <PreviewPanel {...preview} />}
       <ErrorText message={form.submitting || form.canRetry ? undefined : warning} />
       <NoteField label="Reason" {...field('reason')} />
       <PersonField
@@ -122,10 +121,6 @@ function LeaveForm({ types }: { types: LeaveType[] }) {
 
 export function NewLeaveScreen() {
   const { types } = useLeaveBasis();
-  if (types.data) return <LeaveForm types={types.data} />;
-  return (
-    <Screen title={TITLE} header="light" exit="close">
-      <NotLoaded query={types} />
-    </Screen>
-  );
+  if (!types.data) return <FormNotLoaded title={TITLE} query={types} />;
+  return <LeaveForm types={types.data} />;
 }

@@ -1,16 +1,15 @@
 import type { LeaveRequest } from '@employee-leave/core/schemas/leave';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
 import { FactRow, RowCard } from '@/components/ui/Card';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { NotLoaded } from '@/components/ui/EmptyState';
 import { ErrorText } from '@/components/ui/ErrorText';
+import { NoApproverPanel } from '@/components/ui/NoApproverPanel';
 import { StatusPill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { SectionTitle } from '@/components/ui/Text';
+import { SectionTitle, Text } from '@/components/ui/Text';
 import { confirmSuccess } from '@/components/ui/Toast';
 import { useOffline } from '@/hooks/api/connection';
 import { useCancelLeave, useLeaveRequest } from '@/hooks/api/leave';
@@ -22,9 +21,7 @@ import { Timeline } from './components/Timeline';
 
 function CancelRequest({ request }: { request: LeaveRequest }) {
   const { me } = useAccount();
-  const offline = useOffline();
   const cancel = useCancelLeave();
-  const [asking, setAsking] = useState(false);
   const cancellable = request.status === 'Pending' && request.userId === me.id;
   // A cancel that timed out may have gone through after all.
   const failure = request.status === 'Cancelled' ? undefined : cancel.error?.message;
@@ -32,26 +29,21 @@ function CancelRequest({ request }: { request: LeaveRequest }) {
     <>
       <ErrorText message={failure} />
       {cancellable && (
-        <Button
+        <ConfirmButton
           label="Cancel request"
           variant="danger"
           busy={cancel.isPending}
-          disabled={offline}
-          onPress={() => setAsking(true)}
+          question={{
+            title: 'Cancel this request?',
+            message: 'This cannot be undone. You can file a new request for the same dates.',
+            confirmLabel: 'Yes, cancel it',
+            dismissLabel: 'Keep request',
+          }}
+          onConfirm={() =>
+            cancel.mutate(request.id, { onSuccess: () => confirmSuccess('Request cancelled') })
+          }
         />
       )}
-      <ConfirmSheet
-        open={asking}
-        title="Cancel this request?"
-        message="This cannot be undone. You can file a new request for the same dates."
-        confirmLabel="Yes, cancel it"
-        dismissLabel="Keep request"
-        destructive
-        onConfirm={() =>
-          cancel.mutate(request.id, { onSuccess: () => confirmSuccess('Request cancelled') })
-        }
-        onClose={() => setAsking(false)}
-      />
     </>
   );
 }
@@ -59,6 +51,7 @@ function CancelRequest({ request }: { request: LeaveRequest }) {
 export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
   const navigation = useNavigation();
   const { me } = useAccount();
+  const offline = useOffline();
   const { query, request, detail } = useLeaveRequest(route.params.id);
   const awaitsMyApprover = request?.status === 'Pending' && request.userId === me.id;
   return (
@@ -69,6 +62,7 @@ export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
     >
       {request ? (
         <ScrollBody key={request.id}>
+          {awaitsMyApprover && <NoApproverPanel />}
           <RowCard>
             {leaveFacts(request, detail?.handover)}
             {awaitsMyApprover && me.approver && (
@@ -83,7 +77,15 @@ export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
             onOpen={(id) => navigation.navigate('Request', { id })}
           />
           <SectionTitle>Timeline</SectionTitle>
-          {detail ? <Timeline events={detail.timeline} /> : <NotLoaded query={query} />}
+          {detail && <Timeline events={detail.timeline} />}
+          {!detail &&
+            (offline ? (
+              <Text size="small" tone="soft">
+                It loads when the connection is back.
+              </Text>
+            ) : (
+              <NotLoaded query={query} />
+            ))}
           <CancelRequest request={request} />
         </ScrollBody>
       ) : (

@@ -6,6 +6,7 @@ import type { Problem } from '@employee-leave/core/problem';
 
 import { useBalance } from '@/hooks/api/balance';
 import { useHolidays, useLeaveTypes } from '@/hooks/api/org';
+import { useAsOf } from '@/hooks/api/useAsOf';
 import { useAccount } from '@/hooks/auth/account';
 
 /** All that the form's figures depend on. Annual leave can only fall in this year or the next. */
@@ -14,7 +15,7 @@ export function useLeaveBasis() {
   return {
     types: useLeaveTypes(),
     holidays: useHolidays(),
-    balances: [useBalance(year).data, useBalance(year + 1).data],
+    balances: [useBalance(year), useBalance(year + 1)] as const,
   };
 }
 
@@ -26,12 +27,16 @@ export interface PreviewPart extends LeavePart {
 export interface LeavePreview {
   parts: PreviewPart[];
   problem?: Problem;
+  /** The time of a balance that the server has not just confirmed. */
+  asOf?: string;
 }
 
 /** What the server would make of these dates, worked out on the device with the server's rules. */
 export function useLeavePreview(dates: LeaveDates, deductsAnnual: boolean): LeavePreview {
   const { today, weekendDays } = useAccount().org;
   const basis = useLeaveBasis();
+  const [thisYear, nextYear] = basis.balances;
+  const ages = [useAsOf(thisYear), useAsOf(nextYear)];
   if (!dates.startDate || !dates.endDate || !basis.holidays.data) return { parts: [] };
 
   const holidays = new Set(basis.holidays.data.map(({ date }) => date));
@@ -39,13 +44,14 @@ export function useLeavePreview(dates: LeaveDates, deductsAnnual: boolean): Leav
   if (plan.problem) return { parts: [], problem: plan.problem };
 
   let problem: Problem | undefined;
+  let asOf: string | undefined;
   const parts: PreviewPart[] = [];
   for (const part of plan.value) {
-    const balance = deductsAnnual
-      ? basis.balances.find((known) => known?.year === part.year)
-      : undefined;
+    const index = part.year - yearOf(today);
+    const balance = deductsAnnual ? basis.balances[index]?.data : undefined;
+    asOf ??= balance && ages[index];
     problem ??= balance && checkBalanceToSubmit(part, balance);
     parts.push({ ...part, daysLeft: balance && availableDays(balance) - part.days });
   }
-  return { parts, problem };
+  return { parts, problem, asOf };
 }

@@ -6,6 +6,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { z } from 'zod';
 
 import { FieldRow, halfRow } from '@/components/form/FormBody';
+import { FormNotLoaded } from '@/components/form/FormNotLoaded';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Card, FactRow, RowCard } from '@/components/ui/Card';
 import { PersonRow } from '@/components/ui/PersonRow';
@@ -15,7 +16,6 @@ import { useSetAllowance, useUser } from '@/hooks/api/users';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { DaysField } from '../components/DaysField';
-import { FormNotLoaded } from '../components/FormNotLoaded';
 
 const schema = z.object({ entitledDays: typedAllowanceDays, carriedDays: typedAllowanceDays });
 

@@ -2,6 +2,7 @@ import { newLeaveType, type NewLeaveType } from '@employee-leave/core/schemas/le
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { FormNotLoaded } from '@/components/form/FormNotLoaded';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
@@ -11,7 +12,6 @@ import { useAddLeaveType, useAllLeaveTypes, useChangeLeaveType } from '@/hooks/a
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { changedFields } from '../changed-fields';
-import { FormNotLoaded } from '../components/FormNotLoaded';
 
 interface Props {
   title: string;

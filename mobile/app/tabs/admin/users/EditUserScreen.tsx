@@ -2,6 +2,7 @@ import type { User } from '@employee-leave/core/schemas/people';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { FormNotLoaded } from '@/components/form/FormNotLoaded';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,6 @@ import { useAccount } from '@/hooks/auth/account';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { changedFields } from '../changed-fields';
-import { FormNotLoaded } from '../components/FormNotLoaded';
 import { UserFields } from './components/UserFields';
 import { userForm, valuesOf } from './user-form';
 

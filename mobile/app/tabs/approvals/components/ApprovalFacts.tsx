@@ -19,13 +19,13 @@ import { formatShift } from '@/utils/time-formats';
 import { leaveFacts } from '../../leave/components/leave-facts';
 import { CallRow } from './CallRow';
 
-function balanceFact(approval: Approval) {
+function balanceFact(approval: Approval, asOf?: string) {
   const { remaining, year } = approval.balance;
   if (approval.kind === 'leave' && approval.deductsAnnual && approval.status === 'Pending') {
     const change = `${formatDayCount(remaining)} → ${formatDayCount(remaining - approval.days)}`;
-    return <FactRow label={`${year} balance, now → if approved`} value={change} />;
+    return <FactRow label={`${year} balance, now → if approved`} value={change} note={asOf} />;
   }
-  return <FactRow label={`${year} balance`} value={formatDays(remaining)} />;
+  return <FactRow label={`${year} balance`} value={formatDays(remaining)} note={asOf} />;
 }
 
 function exchangeFacts(exchange: ExchangeApproval, describe: (shift: ShiftSlot) => string) {
@@ -68,7 +68,7 @@ function Warnings({
 }
 
 /** All that the approver weighs: the request, the balance, and who else would be missing. */
-export function ApprovalFacts({ approval }: { approval: Approval }) {
+export function ApprovalFacts({ approval, asOf }: { approval: Approval; asOf?: string }) {
   const { org } = useAccount();
   const { requester } = approval;
   const shifts: LeaveApproval['shifts'] = approval.kind === 'leave' ? approval.shifts : [];
@@ -79,7 +79,7 @@ export function ApprovalFacts({ approval }: { approval: Approval }) {
         {approval.kind === 'leave'
           ? leaveFacts(approval, approval.handover)
           : exchangeFacts(approval, (shift) => joinFacts(formatShift(shift, org), shift.post))}
-        {balanceFact(approval)}
+        {balanceFact(approval, asOf)}
         {!!approval.decisionNote && <FactRow label="Outcome" value={approval.decisionNote} />}
         {!!requester.phone && <CallRow phone={requester.phone} />}
       </RowCard>

@@ -1,10 +1,13 @@
 import { formatDayCount } from '@employee-leave/core/format';
 import { availableDays } from '@employee-leave/core/leave/balance';
 import type { Balance } from '@employee-leave/core/schemas/leave';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { Orb } from '@/components/ui/Orb';
 import { Text } from '@/components/ui/Text';
+import { useOffline } from '@/hooks/api/connection';
+import { useAsOf } from '@/hooks/api/useAsOf';
 import { joinFacts } from '@/utils/names';
 
 function BalanceBar({ balance }: { balance: Balance }) {
@@ -24,7 +27,8 @@ function BalanceBar({ balance }: { balance: Balance }) {
 }
 
 function Figures({ balance }: { balance: Balance }) {
-  const { remaining, reserved, used } = balance;
+  const { remaining, reserved, used, year } = balance;
+  const nothingYet = remaining === 0 && reserved === 0 && used === 0;
   return (
     <>
       <Text weight="semibold" tone="white" size="figure">
@@ -38,24 +42,25 @@ function Figures({ balance }: { balance: Balance }) {
       </Text>
       <BalanceBar balance={balance} />
       <Text size="small" tone="white">
-        {joinFacts(
-          `${formatDayCount(availableDays(balance))} available`,
-          `${formatDayCount(reserved)} reserved`,
-          `${formatDayCount(used)} used`,
-        )}
+        {nothingYet
+          ? `Your administrator has set no days for ${year}`
+          : joinFacts(
+              `${formatDayCount(availableDays(balance))} available`,
+              `${formatDayCount(reserved)} reserved`,
+              `${formatDayCount(used)} used`,
+            )}
       </Text>
     </>
   );
 }
 
-interface Props {
-  year: number;
-  balance?: Balance;
-  /** Says how far the figures can be trusted, or why there are none. */
-  caveat?: string;
-}
-
-export function BalanceCard({ year, balance, caveat }: Props) {
+export function BalanceCard({ year, query }: { year: number; query: UseQueryResult<Balance> }) {
+  const balance = query.data;
+  const asOf = useAsOf(query, query.isStale);
+  const whyNone = useOffline()
+    ? 'Nothing saved on this device yet'
+    : (query.error?.message ?? 'Loading…');
+  const caveat = balance ? asOf : whyNone;
   return (
     <View
       accessible

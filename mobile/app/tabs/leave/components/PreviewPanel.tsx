@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
 
-import type { PreviewPart } from '../useLeavePreview';
+import type { LeavePreview } from '../useLeavePreview';
 
 function Figure({ days, caption }: { days: number; caption: string }) {
   const tone = days < 0 ? 'red' : 'blue';
@@ -23,7 +23,7 @@ function Figure({ days, caption }: { days: number; caption: string }) {
 const unit = (days: number) => (Math.abs(days) === 1 ? 'day' : 'days');
 
 /** The working days and the balance after them, for each year that the dates reach. */
-export function PreviewPanel({ parts }: { parts: PreviewPart[] }) {
+export function PreviewPanel({ parts, asOf }: LeavePreview) {
   const split = parts.length > 1;
   return (
     <Panel tint="blue">
@@ -44,6 +44,11 @@ export function PreviewPanel({ parts }: { parts: PreviewPart[] }) {
             )}
           </View>
         ))}
+        {!!asOf && (
+          <Text size="small" tone="amber" className="text-center">
+            {asOf}
+          </Text>
+        )}
         {split && (
           <Text size="small" tone="blue" className="text-center">
             This is filed as one request for each year.

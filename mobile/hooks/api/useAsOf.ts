@@ -1,9 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useOffline } from '@/hooks/api/connection';
 import { useAccount } from '@/hooks/auth/account';
 import { formatInstant } from '@/utils/time-formats';
+
+import { useOffline } from './connection';
 
 // A refresh that is quicker than this would only make the words flicker.
 const SLOW_AFTER_MS = 700;
@@ -21,16 +22,13 @@ function useIsSlow(fetching: boolean): boolean {
   return slow;
 }
 
-/** A balance that the server has not just confirmed says when it last did. */
-export function useBalanceCaveat(query: UseQueryResult): string | undefined {
+type Copy = Pick<UseQueryResult, 'dataUpdatedAt' | 'isRefetching' | 'error'>;
+
+/** "As of" and a time, for data that the server has not just confirmed. */
+export function useAsOf({ dataUpdatedAt, isRefetching, error }: Copy, knownOld = false) {
   const { timeZone } = useAccount().org;
   const offline = useOffline();
-  const slow = useIsSlow(query.isFetching);
-  if (!query.data) {
-    if (offline) return 'Nothing saved on this device yet';
-    return query.error?.message ?? 'Loading…';
-  }
-  const outdated = query.isStale && query.isFetching;
-  if (!offline && !slow && !outdated && !query.error) return undefined;
-  return `As of ${formatInstant(new Date(query.dataUpdatedAt).toISOString(), timeZone)}`;
+  const slow = useIsSlow(isRefetching);
+  if (!dataUpdatedAt || !(knownOld || offline || slow || error)) return undefined;
+  return `As of ${formatInstant(new Date(dataUpdatedAt).toISOString(), timeZone)}`;
 }
