@@ -154,6 +154,7 @@ test('acceptance 6: cancelling asks first, then releases the reserved days', asy
   await button(page, 'Yes, cancel it').click();
   await expect(shown(page, 'Cancelled by Emil Novak')).toBeVisible();
   await button(page, 'Back').click();
+  expect(await shown(page, 'Request cancelled').count()).toBe(0);
   await expect(page.getByRole('button', { name: /Annual leave.*Cancelled/ })).toBeVisible();
   await openTab(page, 'Home');
   await expect(shown(page, '12 available · 0 reserved · 0 used')).toBeVisible();

@@ -1,5 +1,6 @@
 import {
   choosePin,
+  confirm,
   connect,
   enterPassword,
   enterPin,
@@ -58,6 +59,7 @@ test('"Forgot your PIN?" works offline and leads to PIN set-up', async ({ page, 
   await goAway(page, 5);
   await context.setOffline(true);
   await page.getByRole('button', { name: /^Forgot your PIN/ }).click();
+  await confirm(page, 'Yes, sign out');
   await expect.poll(() => stored(page)).toBe('{}');
   await context.setOffline(false);
   await enterPassword(page, org.employee);
@@ -112,11 +114,7 @@ test('the lock comes after five minutes, and keeps a form and its sheet out of r
     reached.add(await page.evaluate(() => document.activeElement.ariaLabel));
   }
   reached.delete(null);
-  expect([...reached].sort()).toEqual([
-    ...'0123456789',
-    'Delete',
-    'Forgot your PIN? Sign in again',
-  ]);
+  expect([...reached].sort()).toEqual([...'0123456789', 'Delete', 'Forgot your PIN?', 'Not you?']);
   await page.keyboard.press('Escape');
 
   await unlock(page);
@@ -161,5 +159,7 @@ test('the whole keypad shows on a small phone', async ({ page, org }) => {
   await signIn(page, org.employee);
   await page.reload();
   await expect(heading(page, 'Enter your PIN')).toBeInViewport({ ratio: 1 });
-  await expect(page.getByRole('button', { name: /^Forgot/ })).toBeInViewport({ ratio: 1 });
+  for (const name of ['Forgot your PIN?', 'Not you?']) {
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+  }
 });

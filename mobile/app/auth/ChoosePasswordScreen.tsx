@@ -2,14 +2,13 @@ import { passwordChange } from '@employee-leave/core/schemas/auth';
 
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { NewPasswordField } from '@/components/form/TextField';
-import { Button } from '@/components/ui/Button';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Text } from '@/components/ui/Text';
 import { useSetPassword } from '@/hooks/api/auth';
 import { useAccount } from '@/hooks/auth/account';
-import { signOut } from '@/hooks/auth/sign-out';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
+import { SignOutLink } from './components/SignOutLink';
 import { WelcomeLayout } from './components/WelcomeLayout';
 
 /** Follows a sign-in with a code, since the code cannot be used again. */
@@ -31,7 +30,7 @@ export function ChoosePasswordScreen() {
         {...form.field('password')}
       />
       <SubmitButton form={form} label="Save password" />
-      <Button label="Sign out" variant="link" onPress={signOut} />
+      <SignOutLink />
     </WelcomeLayout>
   );
 }

@@ -52,6 +52,9 @@ test('a code leads to the PIN, then to choosing a password, also after a restart
 
   await coldStart();
   await enterPin();
+  await press('Sign out');
+  expect(screen.getByText(/you will need a new code/)).toBeOnTheScreen();
+  await press('Go back');
   await type('New password', 'short');
   await press('Save password');
   expect(await screen.findByText('Password needs at least 8 characters')).toBeOnTheScreen();

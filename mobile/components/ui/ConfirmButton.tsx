@@ -13,11 +13,13 @@ export type Question = Pick<
 interface Props extends Omit<ButtonProps, 'onPress'> {
   question: Question;
   onConfirm: () => void;
+  /** The change is made on the device. */
+  worksOffline?: boolean;
 }
 
 /** A button for a change that is final: it asks first, and needs a connection. */
-export function ConfirmButton({ question, onConfirm, disabled, ...button }: Props) {
-  const offline = useOffline();
+export function ConfirmButton({ question, onConfirm, disabled, worksOffline, ...button }: Props) {
+  const offline = useOffline() && !worksOffline;
   const [asking, setAsking] = useState(false);
   return (
     <>

@@ -29,6 +29,11 @@ export function reportFailure(message: string) {
   haptics.failure();
 }
 
+/** A confirmation gives way to the next touch, or it would seem to speak of the next screen. */
+export function dismissConfirmation() {
+  if (!useToast.getState().toast?.failed) useToast.setState({ toast: undefined });
+}
+
 export function Toast() {
   const { toast } = useToast();
   const insets = useSafeAreaInsets();

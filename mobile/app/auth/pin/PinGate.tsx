@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AwayCover } from '@/components/ui/AwayCover';
-import { Button } from '@/components/ui/Button';
+import { dismissConfirmation } from '@/components/ui/Toast';
 import { useMe } from '@/hooks/api/me';
 import { AwayContext, LockedContext, useLock } from '@/hooks/auth/lock';
-import { signOut } from '@/hooks/auth/sign-out';
 
+import { SignOutLink } from '../components/SignOutLink';
 import { ChoosePin } from './ChoosePin';
 import { LockWindow } from './LockWindow';
 import { VerifyPin } from './VerifyPin';
@@ -27,13 +27,20 @@ function Lock({ userId, onUnlock }: { userId: string; onUnlock: () => void }) {
           onVerified={onUnlock}
           setUp={
             <ChoosePin userId={userId} title="Choose a PIN" onSaved={onUnlock}>
-              <Button label="Sign out" variant="link" onPress={signOut} />
+              <SignOutLink />
             </ChoosePin>
           }
-        />
+        >
+          <SignOutLink label="Not you?" />
+        </VerifyPin>
       </View>
     </LockWindow>
   );
+}
+
+function noteTouch() {
+  dismissConfirmation();
+  return false;
 }
 
 /** The one place that enforces the lock. The app stays mounted beneath it, so nothing typed is lost. */
@@ -47,6 +54,7 @@ export function PinGate({ userId, children }: { userId: string; children: ReactN
           <View
             aria-hidden={locked}
             collapsable={false}
+            onStartShouldSetResponderCapture={noteTouch}
             className={`flex-1 ${locked ? 'invisible' : 'visible'}`}
             style={{ pointerEvents: locked ? 'none' : 'auto' }}
           >

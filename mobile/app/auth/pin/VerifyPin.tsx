@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { checkPin, MAX_PIN_ATTEMPTS } from '@/hooks/auth/pin';
-import { lockOut, signOutAndErasePin } from '@/hooks/auth/sign-out';
+import { lockOut } from '@/hooks/auth/sign-out';
 import { haptics } from '@/utils/haptics';
 
+import { SignOutLink } from '../components/SignOutLink';
 import { PinEntry } from './PinEntry';
 import { usePinStatus } from './usePinStatus';
 
@@ -15,10 +16,12 @@ interface Props {
   onVerified: () => void;
   /** Shown instead, where a sign-in has left the PIN to be chosen. */
   setUp?: ReactNode;
+  /** Beside "Forgot your PIN?". */
+  children?: ReactNode;
 }
 
 /** Asks for the saved PIN. The last wrong try ends the session. */
-export function VerifyPin({ userId, title, subtitle, onVerified, setUp }: Props) {
+export function VerifyPin({ userId, title, subtitle, onVerified, setUp, children }: Props) {
   const [status, setStatus] = usePinStatus(userId);
   if (!status) return null;
   if (status.awaitsChoice) return setUp;
@@ -38,11 +41,10 @@ export function VerifyPin({ userId, title, subtitle, onVerified, setUp }: Props)
       {...{ title, subtitle, onComplete }}
       error={triesLeft < MAX_PIN_ATTEMPTS ? warning : undefined}
     >
-      <Button
-        label="Forgot your PIN? Sign in again"
-        variant="link"
-        onPress={() => signOutAndErasePin(userId)}
-      />
+      <View className="flex-row flex-wrap justify-center gap-x-2">
+        <SignOutLink label="Forgot your PIN?" erasePinOf={userId} />
+        {children}
+      </View>
     </PinEntry>
   );
 }

@@ -77,7 +77,10 @@ test('a half-filled form and its sheet hide under the lock, and come back', asyn
   await press('Close');
   await lockByAbsence();
   expect(screen.queryByLabelText('Reason')).toBeNull();
-  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+  const windows = screen
+    .UNSAFE_queryAllByType(Modal)
+    .filter(({ props }) => props.visible !== false);
+  expect(windows).toHaveLength(Platform.OS === 'android' ? 1 : 0);
   await enterPin();
   await press('Keep editing');
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Hospital visit');

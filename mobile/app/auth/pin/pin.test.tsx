@@ -90,7 +90,7 @@ async function keychainStatesDuring(steps) {
 
 test.each([
   ['the last wrong PIN', 4, () => enterWrongPins(1), 3],
-  ['"Forgot your PIN?"', 0, () => press(/^Forgot your PIN/), 2],
+  ['"Forgot your PIN?"', 0, () => press('Forgot your PIN?').then(() => press('Yes, sign out')), 2],
 ])('a kill at any point of %s ends in sign-in and PIN set-up', async (_, wrong, steps, count) => {
   await installSession();
   await coldStart();
@@ -106,6 +106,19 @@ test.each([
     await signInWithPassword();
     await heading('Choose a PIN');
   }
+});
+
+test('"Not you?" hands the phone over, and keeps the PIN and its count', async () => {
+  await installSession();
+  await coldStart();
+  await enterWrongPins(2);
+  await press('Not you?');
+  expect(device.keychain.has('session')).toBe(true);
+  await press('Yes, sign out');
+  await signInWithPassword();
+  await screen.findByText('Wrong PIN. 3 tries left.');
+  await enterPin();
+  await home();
 });
 
 test.each(['{"hash', 'null', '{}', '{"hash":null}'])(
