@@ -51,6 +51,7 @@ test('the allowance form waits for the stored figures of that user and year', as
   await button(page, /^Emil Novak/).click();
   await expect(field(page, 'Entitled days')).toHaveValue('20');
   await expect(field(page, 'Carried days')).toHaveValue('2');
+  await expect(shown(page, `−1.5 days left in ${org.year}`)).toBeVisible();
 });
 
 test('a leave type in use can be retired, but cannot stop deducting', async ({ page, org }) => {

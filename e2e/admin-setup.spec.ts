@@ -121,7 +121,9 @@ test('an organisation is set up wholly through the admin screens', async ({
   await test.step('the organisation, and a night shift on its clock', async () => {
     await openSection(page, 'Organisation');
     await fill(page, { 'Organisation name': 'Harbour Security' });
-    await choose(page, 'Time zone', 'Asia/Dubai');
+    await fill(page, { 'Search by city': 'dubai' });
+    await expectAccessible(page);
+    await button(page, 'Asia/Dubai').click();
     await choose(page, 'Country', 'United Arab Emirates');
     await page.getByRole('switch', { name: 'Friday' }).click();
     await page.getByRole('switch', { name: 'Sunday' }).click();

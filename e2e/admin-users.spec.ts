@@ -196,7 +196,9 @@ test('a long list mounts a window of rows, and anyone can be found and chosen', 
   await button(page, 'Edit user').click();
   await expect(field(page, 'Superior')).toHaveValue(org.superior.id);
   await fill(page, { 'Search by name or number': 'zoe' });
-  await choose(page, 'Superior', 'Zoë Zhang');
+  await expect(button(page, /^Zoë Zhang · /)).toBeInViewport();
+  await button(page, /^Zoë Zhang · /).click();
+  await expect(field(page, 'Search by name or number')).toHaveValue('');
   await button(page, 'Save changes').click();
   await expect(button(page, 'Edit user')).toBeVisible();
   expect((await org.employee.api.get('/me')).superiorId).toBe(last.id);

@@ -4,7 +4,7 @@ import type { SelectControlProps } from './picker-props';
 
 /** The platform's own picker: a wheel on iOS, a dialog on Android, a select in a browser. */
 export function OptionPicker<Value extends string>(
-  props: SelectControlProps<Value> & Pick<PickerProps, 'style' | 'itemStyle'>,
+  props: SelectControlProps<Value> & Pick<PickerProps, 'style' | 'itemStyle' | 'numberOfLines'>,
 ) {
   const { labels, options, value, onChange, ...look } = props;
   return (

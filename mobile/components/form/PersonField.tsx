@@ -12,6 +12,11 @@ import { describeMatches, SearchSelectField } from './SearchSelectField';
 
 const SHORT_LIST = 15;
 
+const toOption = ({ id, fullName, employeeNo }: Person) => ({
+  value: id,
+  label: joinFacts(fullName, employeeNo),
+});
+
 interface Props extends FieldBinding<string>, FieldFrameProps {
   source: PeopleSource;
   /** What "" is called, such as "Nobody". */
@@ -36,22 +41,20 @@ export function PersonField({ source, emptyLabel, initial, excludeId, ...field }
   function hint() {
     if (search && offline) return 'Searching needs a connection';
     if (query.isPlaceholderData || (!query.data && query.isFetching)) return 'Searching…';
-    if (query.hasNextPage) return `Showing the first ${found.length}. Search to narrow the list.`;
+    if (query.hasNextPage)
+      return `The list holds the first ${found.length}. Search for the others.`;
     return search ? describeMatches(found.length) : field.hint;
   }
 
+  // Until the answer for this very text is here, the people in hand are not its matches.
+  const answered = search === text.trim() && !query.isPlaceholderData;
+  const matches = answered ? found.map(toOption) : [];
   const searchable =
     text !== '' || search !== '' || query.isPlaceholderData || items.length > SHORT_LIST;
   return (
     <SearchSelectField
       {...field}
-      options={[
-        { value: '', label: emptyLabel },
-        ...people.map(({ id, fullName, employeeNo }) => ({
-          value: id,
-          label: joinFacts(fullName, employeeNo),
-        })),
-      ]}
+      options={[{ value: '', label: emptyLabel }, ...people.map(toOption)]}
       onChange={(id) => {
         setChosen(people.find((person) => person.id === id));
         field.onChange(id);
@@ -59,7 +62,9 @@ export function PersonField({ source, emptyLabel, initial, excludeId, ...field }
       hint={hint()}
       error={field.error ?? (offline ? undefined : query.error?.message)}
       search={
-        searchable ? { label: 'Search by name or number', text, onChange: setText } : undefined
+        searchable
+          ? { label: 'Search by name or number', text, onChange: setText, matches }
+          : undefined
       }
     />
   );

@@ -7,7 +7,7 @@ import { colors, typeScale } from '@/constants/theme';
 
 import { FieldButton } from './FieldButton';
 import { OptionPicker } from './OptionPicker';
-import { selectFace, type SelectControlProps } from './picker-props';
+import { linesFor, selectFace, type SelectControlProps } from './picker-props';
 
 const wheelText = { color: colors.ink.DEFAULT, fontSize: typeScale.heading[0] };
 
@@ -23,7 +23,7 @@ export function SelectControl<Value extends string>(props: SelectControlProps<Va
     <>
       <FieldButton labels={props.labels} {...selectFace(props)} onPress={show} />
       <Sheet title={props.labels['aria-label']} open={open} onClose={close}>
-        <OptionPicker {...props} itemStyle={wheelText} />
+        <OptionPicker {...props} itemStyle={wheelText} numberOfLines={linesFor(props)} />
         <Button label="Done" onPress={close} />
       </Sheet>
     </>

@@ -5,7 +5,7 @@ import { useLocked } from '@/hooks/auth/lock';
 
 import { fieldBox } from './FieldFrame';
 import { OptionPicker } from './OptionPicker';
-import type { SelectControlProps } from './picker-props';
+import { linesFor, type SelectControlProps } from './picker-props';
 
 /** Android's picker draws its own value and arrow. */
 export function SelectControl<Value extends string>(props: SelectControlProps<Value>) {
@@ -15,6 +15,7 @@ export function SelectControl<Value extends string>(props: SelectControlProps<Va
         // Its dialog would stay above the lock, and closes with the picker that opened it.
         key={String(useLocked())}
         {...props}
+        numberOfLines={linesFor(props)}
         style={{ color: props.value ? colors.ink.DEFAULT : colors.ink.faint }}
       />
     </View>

@@ -31,3 +31,10 @@ export interface DateControlProps {
 export function selectFace({ options, value }: { options: readonly Option[]; value: string }) {
   return { text: options.find((option) => option.value === value)?.label ?? '', empty: !value };
 }
+
+const FITS_ONE_LINE = 28;
+
+/** The phones' pickers cut a label at one line, which would hide a shift's post or a person's number. */
+export function linesFor({ options }: { options: readonly Option[] }): number {
+  return options.some(({ label }) => label.length > FITS_ONE_LINE) ? 2 : 1;
+}

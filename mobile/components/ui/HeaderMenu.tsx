@@ -35,7 +35,8 @@ export function HeaderMenu<Value>({ label, options, value, onChange }: ChoicePro
             <Row
               key={option.label}
               title={option.label}
-              trailing={option.value === value ? <Icon name="checkmark" /> : <View />}
+              trailing={option.value === value && <Icon name="checkmark" />}
+              chevron={false}
               onPress={() => {
                 setOpen(false);
                 onChange(option.value);

@@ -11,9 +11,9 @@ interface Props {
   subtitle?: string;
   /** An icon or an avatar. */
   leading?: ReactNode;
-  /** A pill or a figure. Without one, a row that can be pressed shows a chevron. */
+  /** A pill or a figure. */
   trailing?: ReactNode;
-  /** Keeps the chevron beside `trailing`. */
+  /** By default, a row that can be pressed shows one unless it has `trailing`. */
   chevron?: boolean;
   /** Further lines under the subtitle. */
   children?: ReactNode;

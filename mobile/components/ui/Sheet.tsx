@@ -47,7 +47,7 @@ export function Sheet({ title, open, onClose, onDismiss, tall, children }: Sheet
         >
           <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-line-strong" />
           <View className="flex-row items-center gap-2 pl-5 pr-4 pt-1">
-            <Heading level={2} className="flex-1">
+            <Heading level={2} className="min-w-0 flex-1 py-2">
               {title}
             </Heading>
             <IconButton icon="close" label="Close" onPress={onClose} />

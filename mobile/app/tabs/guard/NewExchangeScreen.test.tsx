@@ -1,4 +1,6 @@
+import { Picker } from '@react-native-picker/picker';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { choose, openApp, press } from '@/testing/app-driver';
 import { colleague, employee, superior } from '@/testing/fixtures';
@@ -50,4 +52,10 @@ test("a colleague's shifts that failed to load can be fetched again", async () =
   await press('Try again');
   await waitFor(() => expect(screen.queryByText(/Something broke|Loading shifts/)).toBeNull());
   await choose('Their shift', colleagues.id);
+});
+
+test("the phone's picker has two lines for a shift, so that its post shows", async () => {
+  if (Platform.OS === 'ios') await press(/^Your shift:/);
+  const pickers = screen.UNSAFE_getAllByType(Picker).map(({ props }) => props);
+  expect(pickers.find(({ prompt }) => prompt === 'Your shift').numberOfLines).toBe(2);
 });

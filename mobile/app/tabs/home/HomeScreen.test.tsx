@@ -47,8 +47,8 @@ test('a balance that could not be refreshed says when it is from', async () => {
   expect(screen.getByText('12 days remaining')).toBeOnTheScreen();
 });
 
-test('a year without days says who sets them', async () => {
+test('a year without days says why', async () => {
   standIn.data.balances = [balance({ entitledDays: 0, remaining: 0 })];
   await openApp();
-  expect(screen.getByText('Your administrator has set no days for 2027')).toBeOnTheScreen();
+  expect(screen.getByText('No allowance is set for 2027')).toBeOnTheScreen();
 });

@@ -35,6 +35,7 @@ function AllowanceForm({ person, balance }: { person: Person; balance: Balance }
       navigation.goBack();
     },
   });
+  const lastYear = useBalance(balance.year - 1, person.id).data;
   const typed = schema.safeParse(form.values).data;
   return (
     <FormScreen title={titleOf(balance.year)} form={form} submitLabel="Save allowance">
@@ -51,7 +52,11 @@ function AllowanceForm({ person, balance }: { person: Person; balance: Balance }
         />
         <DaysField
           label="Carried days"
-          hint={`Left from ${balance.year - 1}`}
+          hint={
+            lastYear
+              ? `${formatDays(lastYear.remaining)} left in ${lastYear.year}`
+              : `From ${balance.year - 1}`
+          }
           className={halfRow}
           selectTextOnFocus
           {...form.field('carriedDays')}

@@ -13,20 +13,19 @@ export function NextSteps() {
   const { navigate } = useNavigation();
   const { me, org } = useAccount();
   const year = yearOf(org.today);
-  const alone = useUsers().items.length === 1;
+  const people = useUsers().items.length;
   const balance = useBalance(year).data;
   const steps = [
     {
-      due: alone,
+      due: people === 1,
       title: 'Invite your first people',
       subtitle: 'Start with superiors, so that you can choose them for their reports',
       onPress: () => navigate('Invite'),
     },
     {
-      due: !me.approver,
+      due: people > 1 && !me.approver,
       title: 'Choose your own approver',
-      subtitle:
-        'Another superior or admin decides your requests. Two people may approve each other',
+      subtitle: 'Set a superior for yourself. Two people may approve each other',
       onPress: () => navigate('EditUser', { id: me.id }),
     },
     {

@@ -54,6 +54,7 @@ export function UserList({ above, onOpen }: Props) {
             user.role !== 'employee' && roleNames[user.role],
           )}
           trailing={userFlag(user)}
+          chevron
           onPress={() => onOpen(user.id)}
         />
       )}

@@ -43,7 +43,7 @@ function Figures({ balance }: { balance: Balance }) {
       <BalanceBar balance={balance} />
       <Text size="small" tone="white">
         {nothingYet
-          ? `Your administrator has set no days for ${year}`
+          ? `No allowance is set for ${year}`
           : joinFacts(
               `${formatDayCount(availableDays(balance))} available`,
               `${formatDayCount(reserved)} reserved`,

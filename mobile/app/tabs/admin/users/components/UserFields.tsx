@@ -48,11 +48,18 @@ export function UserFields({ field, user }: Props) {
       <FieldRow>
         <TextField
           label="Department"
+          placeholder="Optional"
           autoComplete="off"
           className={halfRow}
           {...field('department')}
         />
-        <TextField label="Position" autoComplete="off" className={halfRow} {...field('position')} />
+        <TextField
+          label="Position"
+          placeholder="Optional"
+          autoComplete="off"
+          className={halfRow}
+          {...field('position')}
+        />
       </FieldRow>
       <SelectField label="Role" options={roleOptions} hint={roleHints[role.value]} {...role} />
       <PersonField
