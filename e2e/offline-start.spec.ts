@@ -7,7 +7,7 @@ import { writeServiceWorker } from '../scripts/build/service-worker';
 import { filesIn, remove } from '../scripts/lib/files';
 import { cacheDir, root } from '../scripts/lib/paths';
 import { startServer } from '../scripts/lib/server';
-import { expect, heading, signIn, test as base, unlock } from './support';
+import { balanceAge, expect, heading, signIn, test as base, unlock } from './support';
 import { clockSettings } from './support/clock';
 import { untilSaved } from './support/device';
 import { createTestOrg } from './support/organisation';
@@ -63,7 +63,7 @@ async function expectSavedHome(page, path) {
   await unlock(page);
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByText('7 available · 5 reserved · 0 used')).toBeVisible();
-  await expect(page.getByText(/^As of/)).toBeVisible();
+  await expect(balanceAge(page)).toBeVisible();
   await expect(
     page.getByRole('alert').getByText('Offline, showing saved data').first(),
   ).toBeVisible();
@@ -103,7 +103,7 @@ test('the app starts with the server stopped, behind a proxy too, and recovers',
   await expectSavedHome(page, '/app/').finally(() => proxy.close().closeAllConnections());
 
   await site.start();
-  await expect(page.getByText(/^As of/)).toBeHidden();
+  await expect(balanceAge(page)).toBeHidden();
   await expect(page.getByText('Offline, showing saved data')).toHaveCount(0);
 });
 

@@ -1,4 +1,5 @@
 import {
+  balanceAge,
   decide,
   expect,
   expectAccessible,
@@ -72,12 +73,12 @@ test('a balance from before a change says so until the refresh gets through', as
   await expect(page.getByText('Request cancelled')).toBeVisible();
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await openTab(page, 'Home');
-  await expect(page.getByText(/^As of/)).toBeVisible();
+  await expect(balanceAge(page)).toBeVisible();
   await expect(banner(page)).toBeVisible();
 
   await page.unrouteAll();
   await expect(page.getByText('12 available · 0 reserved · 0 used')).toBeVisible();
-  await expect(page.getByText(/^As of/)).toBeHidden();
+  await expect(balanceAge(page)).toBeHidden();
 });
 
 test('a call gives up at 15 seconds, and the app recovers by itself', async ({ page, org }) => {
@@ -88,7 +89,7 @@ test('a call gives up at 15 seconds, and the app recovers by itself', async ({ p
   await page.route('**/balance?*', () => {});
   const start = Date.now();
   await openTab(page, 'Home');
-  await expect(page.getByText(/^As of/)).toBeVisible();
+  await expect(balanceAge(page)).toBeVisible();
   await expect(banner(page)).toBeVisible({ timeout: 25_000 });
   expect(Date.now() - start).toBeGreaterThanOrEqual(15_000);
 

@@ -2,6 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { button, heading, openTab } from './controls';
 
+/** Home's "As of". The other tabs stay in the page, and have their own. */
+export const balanceAge = (page: Page) => page.getByText(/^Annual leave \d{4}As of/);
+
 /** Opens the leave form from Home or an empty History, and fills it in. */
 export async function fillLeave(
   page: Page,
