@@ -26,7 +26,7 @@ test('the allowance form waits for the stored figures of that user and year', as
   await decide(org.superior, await org.requestLeave(org.employee, org.week()), true);
   await signIn(page, org.admin);
   await openSection(page, 'Allowances');
-  await button(page, /^Emil Novak/).click();
+  await button(page, /^Emil Novak.*12 days$/).click();
   await expect(field(page, 'Entitled days')).toHaveValue('12');
   await expect(shown(page, 'Used5 days')).toBeVisible();
   await fill(page, { 'Entitled days': '3', 'Carried days': '0,5' });
@@ -37,7 +37,7 @@ test('the allowance form waits for the stored figures of that user and year', as
   let answer;
   const held = new Promise((resolve) => (answer = resolve));
   await page.route('**/balance?*userId=*', (route) => held.then(() => route.continue()));
-  await button(page, /^Emil Novak/).click();
+  await button(page, /^Emil Novak.*3 days.*0\.5 carried/).click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await expect(field(page, 'Entitled days')).toBeHidden();
   answer();
@@ -48,10 +48,30 @@ test('the allowance form waits for the stored figures of that user and year', as
   await org.setAllowance(org.employee, org.year + 1, 20, 2);
   await button(page, `Year: ${org.year}`).click();
   await confirm(page, String(org.year + 1));
-  await button(page, /^Emil Novak/).click();
+  await button(page, /^Emil Novak.*20 days.*2 carried/).click();
   await expect(field(page, 'Entitled days')).toHaveValue('20');
   await expect(field(page, 'Carried days')).toHaveValue('2');
   await expect(shown(page, `−1.5 days left in ${org.year}`)).toBeVisible();
+});
+
+test("the allowance list marks who has none, and never shows another year's days", async ({
+  page,
+  org,
+}) => {
+  await signIn(page, org.admin);
+  await openSection(page, 'Allowances');
+  await expect(button(page, /^Emil Novak.*12 days/)).toBeVisible();
+
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  await page.route('**/admin/allowances?*', (route) => held.then(() => route.continue()));
+  await button(page, `Year: ${org.year}`).click();
+  await confirm(page, String(org.year - 1));
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await expect(button(page, /^Emil Novak/)).toBeHidden();
+  answer();
+  await expect(button(page, /^Emil Novak.*No allowance/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a leave type in use can be retired, but cannot stop deducting', async ({ page, org }) => {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { roles } from '../permissions';
-import { allowanceDays } from './allowance';
-import { email, id, identifier, optionalLine, requiredLine } from './fields';
+import { allowanceDays, leaveAllowance } from './allowance';
+import { email, id, identifier, optionalLine, requiredLine, yearInAddress } from './fields';
 import { pageQuery } from './lists';
 
 /** All that a colleague may see of someone. */
@@ -68,3 +68,10 @@ export type IssuedCode = z.infer<typeof issuedCode>;
 
 export const invitedUser = issuedCode.extend({ user });
 export type InvitedUser = z.infer<typeof invitedUser>;
+
+export const allowancesQuery = peopleQuery.extend({ year: yearInAddress });
+
+export const allowanceHolder = person.extend({
+  allowance: leaveAllowance.pick({ entitledDays: true, carriedDays: true }).nullable(),
+});
+export type AllowanceHolder = z.infer<typeof allowanceHolder>;

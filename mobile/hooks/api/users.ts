@@ -1,4 +1,3 @@
-import type { AllowanceInput, CopiedAllowances } from '@employee-leave/core/schemas/allowance';
 import type { Page } from '@employee-leave/core/schemas/lists';
 import type {
   Invitation,
@@ -60,14 +59,4 @@ export function useChangeUser(id: string) {
 
 export function useIssueCode(id: string) {
   return useChange<void, IssuedCode>(() => api.post(`${pathOf(id)}/code`));
-}
-
-export function useSetAllowance(id: string, year: number) {
-  return useChange((days: AllowanceInput) => api.put(`${pathOf(id)}/allowances/${year}`, days));
-}
-
-export function useCopyAllowances() {
-  return useChange((fromYear: number) =>
-    api.post<CopiedAllowances>('/admin/allowances/copy', { fromYear }),
-  );
 }

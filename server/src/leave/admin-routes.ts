@@ -7,13 +7,14 @@ import {
 import { yearInAddress } from '@employee-leave/core/schemas/fields';
 import { leaveType, leaveTypeChanges, newLeaveType } from '@employee-leave/core/schemas/leave';
 import { pageOf, pageQuery } from '@employee-leave/core/schemas/lists';
+import { allowanceHolder, allowancesQuery } from '@employee-leave/core/schemas/people';
 
 import { withAdminLock } from '../db/locks';
 import { idParams, type Api } from '../http/api';
 import { findOwner } from '../people/users';
 import { notFound } from '../refusal';
 import type { Services } from '../services';
-import { copyAllowances, setAllowance } from './allowances';
+import { copyAllowances, listAllowances, setAllowance } from './allowances';
 import { changeLeaveType, insertLeaveType, listLeaveTypes } from './types';
 
 export function leaveAdminRoutes(api: Api, services: Services): void {
@@ -39,6 +40,12 @@ export function leaveAdminRoutes(api: Api, services: Services): void {
     { schema: { params: idParams, body: leaveTypeChanges, response: { 200: leaveType } } },
     ({ viewer, params, body }) =>
       withAdminLock(services, viewer, (locked) => changeLeaveType(locked, params.id, body)),
+  );
+
+  api.get(
+    '/admin/allowances',
+    { schema: { querystring: allowancesQuery, response: { 200: pageOf(allowanceHolder) } } },
+    ({ viewer, query }) => listAllowances(services.db, viewer.orgId, query),
   );
 
   api.put(

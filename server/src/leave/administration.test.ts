@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { addOrganisation, approve, cancel, idsOf, startTeam } from '../testing/organisation';
-import { ok, outcome } from '../testing/server';
+import { ok, outcome, readAll } from '../testing/server';
 
 const detailOf = (owner, { id }) => owner.read(`/leave-requests/${id}`);
 
@@ -67,6 +67,25 @@ test('an allowance is 0 to 366 days in halves, and may be cut below the days use
     remaining: -1.5,
   });
   expect(await employee.read('/balance?year=2028')).toMatchObject({ year: 2028, remaining: 0 });
+});
+
+test("the allowance list has each active user's days for one year, or none", async () => {
+  const { admin, employee, colleague, superior, change, allow } = await startTeam();
+  await ok(change(colleague, { active: false }));
+  await allow(employee, 2028, 12.5, 3);
+  await allow(superior, 2028, 0);
+  const list = async (query) =>
+    (await readAll(admin, `/admin/allowances?${query}`, 2)).map((r) => [r.fullName, r.allowance]);
+
+  expect(await list('year=2028')).toEqual([
+    ['Ada Admin', null],
+    ['Eve Employee', { entitledDays: 12.5, carriedDays: 3 }],
+    ['Sam Superior', { entitledDays: 0, carriedDays: 0 }],
+  ]);
+  expect(await list('year=2027&q=eve')).toEqual([
+    ['Eve Employee', { entitledDays: 12, carriedDays: 0 }],
+  ]);
+  expect(await outcome(admin.get('/admin/allowances'))).toBe('400 invalid year');
 });
 
 test('copying gives entitled days to active users who have none for next year', async () => {

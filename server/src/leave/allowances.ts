@@ -1,9 +1,31 @@
 import type { LeaveAllowance } from '@employee-leave/core/schemas/allowance';
+import type { Page } from '@employee-leave/core/schemas/lists';
+import type { AllowanceHolder } from '@employee-leave/core/schemas/people';
 import { sql } from 'kysely';
 
-import { toHalves } from '../db/columns';
+import { toDays, toHalves } from '../db/columns';
+import { mapPage, toPage, type PageQuery } from '../db/keyset';
 import type { Locked } from '../db/locks';
 import type { Db } from '../db/tables';
+import { selectActivePeople, toPerson } from '../people/persons';
+
+export async function listAllowances(
+  db: Db,
+  orgId: string,
+  query: PageQuery & { q?: string; year: number },
+): Promise<Page<AllowanceHolder>> {
+  const rows = await selectActivePeople(db, orgId, query)
+    .leftJoin('allowances', (join) => join.onRef('userId', '=', 'id').on('year', '=', query.year))
+    .select(['entitledHalves', 'carriedHalves'])
+    .execute();
+  return mapPage(toPage(rows, query.limit, 'sortName'), (row) => ({
+    ...toPerson(row),
+    allowance:
+      row.entitledHalves === null || row.carriedHalves === null
+        ? null
+        : { entitledDays: toDays(row.entitledHalves), carriedDays: toDays(row.carriedHalves) },
+  }));
+}
 
 export async function setAllowance(db: Db, allowance: LeaveAllowance): Promise<void> {
   const halves = {

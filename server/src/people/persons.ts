@@ -52,19 +52,22 @@ export async function loadDirectory(db: Db, userIds: (string | null)[]): Promise
   return { person: (id) => toPerson(rowOf(id)), phone: (id) => rowOf(id).phone };
 }
 
+/** One page of the organisation's active users that match the search, by name. */
+export const selectActivePeople = (db: Db, orgId: string, query: PageQuery & { q?: string }) =>
+  db
+    .selectFrom('users')
+    .select([...personColumns, 'sortName'])
+    .where('orgId', '=', orgId)
+    .where('active', '=', 1)
+    .where(matching(query.q, { text: 'searchText' }))
+    .$call(inWindow(windowOf(query), ['sortName', 'id']));
+
 export async function listColleagues(
   db: Db,
   viewer: { id: string; orgId: string },
   query: PageQuery & { q?: string },
 ): Promise<Page<Person>> {
-  const rows = await db
-    .selectFrom('users')
-    .select([...personColumns, 'sortName'])
-    .where('orgId', '=', viewer.orgId)
-    .where('active', '=', 1)
-    .where('id', '!=', viewer.id)
-    .where(matching(query.q, { text: 'searchText' }))
-    .$call(inWindow(windowOf(query), ['sortName', 'id']))
-    .execute();
+  const people = selectActivePeople(db, viewer.orgId, query);
+  const rows = await people.where('id', '!=', viewer.id).execute();
   return mapPage(toPage(rows, query.limit, 'sortName'), toPerson);
 }

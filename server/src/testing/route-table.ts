@@ -86,6 +86,7 @@ export const table = [
   ['POST /admin/users', admins(201, 400), { body: (w) => invitationForm({ superiorId: w.superior.id }) }],
   ['PATCH /admin/users/:id', admins(200, 404), { id: 'owner', body: () => ({ role: 'admin' }) }],
   ['POST /admin/users/:id/code', admins(201, 404), { id: 'owner' }],
+  ['GET /admin/allowances', admins('yes', 'no'), { url: () => '/admin/allowances?year=2027', shows: 'owner' }],
   ['PUT /admin/users/:id/allowances/:year', admins(200, 404), { url: ownerPath('/allowances/2027'), body: () => ({ entitledDays: 99, carriedDays: 0 }) }],
   ['POST /admin/allowances/copy', admins(200, 200), { body: () => ({ fromYear: 2027 }) }],
   ['GET /admin/leave-types', admins('yes', 'no'), { shows: 'annual' }],

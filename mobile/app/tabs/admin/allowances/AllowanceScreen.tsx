@@ -11,8 +11,9 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { Card, FactRow, RowCard } from '@/components/ui/Card';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { confirmSuccess } from '@/components/ui/Toast';
+import { useSetAllowance } from '@/hooks/api/allowances';
 import { useBalance } from '@/hooks/api/balance';
-import { useSetAllowance, useUser } from '@/hooks/api/users';
+import { useUser } from '@/hooks/api/users';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { DaysField } from '../components/DaysField';
@@ -29,7 +30,7 @@ function AllowanceForm({ person, balance }: { person: Person; balance: Balance }
       carriedDays: String(balance.carriedDays),
     },
     schema,
-    onSubmit: useSetAllowance(person.id, balance.year).mutateAsync,
+    onSubmit: useSetAllowance(person, balance.year).mutateAsync,
     onDone: () => {
       confirmSuccess('Allowance saved');
       navigation.goBack();

@@ -1,17 +1,20 @@
 import { yearOf } from '@employee-leave/core/calendar-date';
+import { formatDayCount, formatDays } from '@employee-leave/core/format';
+import type { AllowanceHolder } from '@employee-leave/core/schemas/people';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { HeaderMenu } from '@/components/ui/HeaderMenu';
+import { PersonRow } from '@/components/ui/PersonRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { confirmSuccess } from '@/components/ui/Toast';
-import { useCopyAllowances } from '@/hooks/api/users';
+import { useAllowances, useCopyAllowances } from '@/hooks/api/allowances';
 import { useAccount } from '@/hooks/auth/account';
 
-import { UserList } from '../components/UserList';
+import { PeopleList, useSearch } from '../components/PeopleList';
 import { yearOptions } from '../years';
 
 function describeCopy(created: number, toYear: number): string {
@@ -45,10 +48,43 @@ function CopyToNextYear({ year }: { year: number }) {
   );
 }
 
+function Days({ allowance }: Pick<AllowanceHolder, 'allowance'>) {
+  const carried = allowance?.carriedDays
+    ? ` + ${formatDayCount(allowance.carriedDays)} carried`
+    : '';
+  return (
+    <Text size="small" weight="semibold" tone={allowance ? 'blue' : 'amber'}>
+      {allowance ? formatDays(allowance.entitledDays) + carried : 'No allowance'}
+    </Text>
+  );
+}
+
+function YearList({ year, search }: { year: number; search: ReturnType<typeof useSearch> }) {
+  const { navigate } = useNavigation();
+  const { today } = useAccount().org;
+  return (
+    <PeopleList
+      list={useAllowances(year, search.words)}
+      search={search}
+      above={
+        <>
+          <Text size="small" tone="soft">{`Choose someone to set their days for ${year}.`}</Text>
+          {year <= yearOf(today) && <CopyToNextYear year={year} />}
+        </>
+      }
+      renderItem={(holder) => (
+        <PersonRow person={holder} onPress={() => navigate('Allowance', { id: holder.id, year })}>
+          <Days allowance={holder.allowance} />
+        </PersonRow>
+      )}
+    />
+  );
+}
+
 export function AllowancesScreen() {
-  const navigation = useNavigation();
   const { today } = useAccount().org;
   const [year, setYear] = useState(yearOf(today));
+  const search = useSearch();
   return (
     <Screen
       title="Allowances"
@@ -57,18 +93,8 @@ export function AllowancesScreen() {
         <HeaderMenu label="Year" options={yearOptions(today)} value={year} onChange={setYear} />
       }
     >
-      <UserList
-        above={
-          <>
-            <Text
-              size="small"
-              tone="soft"
-            >{`Choose someone to see and set their days for ${year}.`}</Text>
-            {year <= yearOf(today) && <CopyToNextYear key={year} year={year} />}
-          </>
-        }
-        onOpen={(id) => navigation.navigate('Allowance', { id, year })}
-      />
+      {/* A new list for each year, or one year's days would stand in while another's load. */}
+      <YearList key={year} year={year} search={search} />
     </Screen>
   );
 }

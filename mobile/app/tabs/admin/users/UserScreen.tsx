@@ -15,9 +15,9 @@ import { useIssueCode, useUser } from '@/hooks/api/users';
 import { useAccount } from '@/hooks/auth/account';
 import { joinFacts } from '@/utils/names';
 
-import { userFlag } from '../components/UserList';
 import { Activation } from './components/Activation';
 import { CodeHandover } from './components/CodeHandover';
+import { userFlag } from './components/user-flag';
 import { roleNames } from './roles';
 
 const TITLE = 'User';

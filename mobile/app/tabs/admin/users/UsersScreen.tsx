@@ -1,17 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '@/components/ui/Button';
+import { PersonRow } from '@/components/ui/PersonRow';
 import { Screen } from '@/components/ui/Screen';
+import { useUsers } from '@/hooks/api/users';
+import { joinFacts } from '@/utils/names';
 
-import { UserList } from '../components/UserList';
+import { PeopleList, useSearch } from '../components/PeopleList';
+import { userFlag } from './components/user-flag';
+import { roleNames } from './roles';
 
 export function UsersScreen() {
   const { navigate } = useNavigation();
+  const search = useSearch();
   return (
     <Screen title="Users" exit="back">
-      <UserList
+      <PeopleList
+        list={useUsers(search.words)}
+        search={search}
         above={<Button label="Invite user" icon="add" onPress={() => navigate('Invite')} />}
-        onOpen={(id) => navigate('User', { id })}
+        renderItem={(user) => (
+          <PersonRow
+            person={user}
+            subtitle={joinFacts(
+              user.employeeNo,
+              user.department,
+              user.role !== 'employee' && roleNames[user.role],
+            )}
+            trailing={userFlag(user)}
+            chevron
+            onPress={() => navigate('User', { id: user.id })}
+          />
+        )}
       />
     </Screen>
   );
