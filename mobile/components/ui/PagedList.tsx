@@ -1,5 +1,5 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useReducer, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useOffline } from '@/hooks/api/connection';
@@ -38,7 +38,12 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
   const { query, items, shorten } = list;
   const offline = useOffline();
   const left = useOnAnotherTab();
-  useEffect(() => (left ? undefined : shorten), [left, shorten]);
+  const [restarts, restart] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => () => void shorten(), [shorten]);
+  useEffect(() => {
+    // Left at its old place, a shortened list would be at its end, and load every page again.
+    if (left && shorten()) restart();
+  }, [left, shorten]);
 
   function loadMore() {
     // Joining a refresh instead of cancelling it keeps the rows above up to date.
@@ -47,6 +52,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>) {
 
   return (
     <FlatList
+      key={restarts}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (

@@ -41,18 +41,22 @@ export function listKey({ key, url, params = {} }: Pick<PagedOptions, 'key' | 'u
   return [key, 'list', url, params];
 }
 
-/** Gives a function that drops a list's later pages, since each refresh fetches all that it holds. */
+/**
+ * Gives a function that drops a list's later pages, since each refresh fetches all that it holds.
+ * It says whether there were any.
+ */
 function useShorten(queryKey: QueryKey) {
   const queryClient = useQueryClient();
   const hash = hashKey(queryKey);
   return useCallback(() => {
     const list = queryClient.getQueryCache().get<InfiniteData<unknown>>(hash);
     const data = list?.state.data;
-    if (!data || !isLongList(list)) return;
+    if (!data || !isLongList(list)) return false;
     const pages = data.pages.slice(0, PAGES_KEPT);
     // A refresh under way would bring the dropped pages back.
     void list.cancel({ revert: true });
     list.setState({ data: { pages, pageParams: data.pageParams.slice(0, PAGES_KEPT) } });
+    return true;
   }, [queryClient, hash]);
 }
 
