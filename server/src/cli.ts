@@ -4,7 +4,6 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { backup } from './commands/backup';
 import { newSetupCode, newSignInCode } from './commands/codes';
-import { serve } from './commands/serve';
 import { webRoot } from './paths';
 import { readSettings } from './settings';
 
@@ -27,7 +26,8 @@ Settings, as environment variables:
 program
   .command('serve')
   .description('migrate the database, then serve the API and the web app')
-  .action(() => serve(settings(), webRoot));
+  // Loaded here, since the other commands have no use for the HTTP server.
+  .action(async () => (await import('./commands/serve')).serve(settings(), webRoot));
 
 program
   .command('setup-code')
