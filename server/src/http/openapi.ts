@@ -37,8 +37,15 @@ export async function describeApi(api: Api): Promise<void> {
     },
   });
 
-  api.get('/openapi.json', { config: { public: true }, schema: { hide: true } }, () =>
-    api.swagger(),
+  // Written once: it is large, and anyone may ask for it.
+  let written: Buffer | undefined;
+  api.get(
+    '/openapi.json',
+    { config: { public: true }, schema: { hide: true } },
+    (_request, reply) =>
+      reply
+        .type('application/json; charset=utf-8')
+        .send((written ??= Buffer.from(JSON.stringify(api.swagger())))),
   );
 }
 
