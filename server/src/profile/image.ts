@@ -4,13 +4,15 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import { photoDecoder } from '../paths';
 import { refuse } from '../refusal';
 import { DAMAGED_EXIT_CODE, decode, MAX_PIXELS, raw } from './decode';
 
 const SMALL_SIDE = 128;
+// Held whole, this many take a few MB. What the app sends is smaller still.
+const FEW_PIXELS = 1024 * 1024;
 
 export interface PhotoVersions {
   large: Buffer;
@@ -19,10 +21,14 @@ export interface PhotoVersions {
 
 const oneAtATime = pLimit(1);
 
-/**
- * For photos that are held whole while they are decoded, which can take over 150 MB. In the server
- * each of sharp's threads would keep that memory; a process that ends gives it back.
- */
+/** A photo that is held whole while it is decoded, not read line by line, can take over 150 MB. */
+function mayTakeMuchMemory({ format, isProgressive, width, height }: Metadata): boolean {
+  // An AVIF states its size apart from its frames, which may be larger.
+  if (format === 'heif') return true;
+  return (format === 'webp' || isProgressive) && width * height > FEW_PIXELS;
+}
+
+/** In the server each of sharp's threads would keep that memory; a process that ends gives it back. */
 async function decodeApart(bytes: Buffer): Promise<Buffer | undefined> {
   const decoder = spawn(process.execPath, [photoDecoder], {
     stdio: ['pipe', 'pipe', 'ignore'],
@@ -54,8 +60,7 @@ export async function preparePhoto(bytes: Buffer): Promise<PhotoVersions> {
     refusePhoto(`This photo has more than ${MAX_PIXELS / 1e6} megapixels. Choose a smaller one`);
   }
 
-  const readsByLine = ['jpeg', 'png'].includes(header.format) && !header.isProgressive;
-  const pixels = await oneAtATime(readsByLine ? decode : decodeApart, bytes);
+  const pixels = await oneAtATime(mayTakeMuchMemory(header) ? decodeApart : decode, bytes);
   if (!pixels) refusePhoto(pictureRefusals.damaged);
 
   const encode = (side: number) =>

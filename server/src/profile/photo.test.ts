@@ -1,7 +1,8 @@
 import { MAX_PHOTO_BYTES } from '@employee-leave/core/schemas/people';
+import { spawn } from 'node:child_process';
 import { Readable } from 'node:stream';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { addOrganisation } from '../testing/organisation';
 import {
@@ -15,6 +16,8 @@ import {
   upright,
 } from '../testing/photos';
 import { ok, outcome, outcomeOf, startServer, tally } from '../testing/server';
+
+vi.mock('node:child_process', { spy: true });
 
 async function start() {
   const server = await startServer();
@@ -31,25 +34,36 @@ async function start() {
 const jpeg = await quarters().jpeg().toBuffer();
 const paddedTo = (size) => Buffer.concat([jpeg, Buffer.alloc(size - jpeg.length)]);
 
+const sizes = { small: [512, 512], large: [1200, 900] };
+
 test.each([
-  ['jpeg', {}],
-  ['jpeg', { progressive: true }],
-  ['png', {}],
-  ['png', { progressive: true }],
-  ['webp', {}],
-  ['avif', {}],
-])('a %s %o is stored square in two sizes', async (format, options) => {
-  const { stored } = await start();
-  const picture = await quarters().toFormat(format, options).toBuffer();
-  for (const [query, side] of [
-    ['', 512],
-    ['?size=small', 128],
-  ]) {
-    const image = await stored(picture, query);
-    expect(await sharp(image).metadata()).toMatchObject({ width: side, height: side });
-    expect(await quartersOf(image)).toEqual(upright);
-  }
-});
+  ['large', 'jpeg', {}, 0],
+  ['large', 'png', {}, 0],
+  ['small', 'jpeg', { progressive: true }, 0],
+  ['large', 'jpeg', { progressive: true }, 1],
+  ['large', 'png', { progressive: true }, 1],
+  ['small', 'webp', {}, 0],
+  ['large', 'webp', {}, 1],
+  ['small', 'avif', { effort: 0 }, 1],
+])(
+  'a %s %s %o starts %i processes, and is stored square in two sizes',
+  async (size, format, options, processes) => {
+    const { stored } = await start();
+    const picture = await quarters(upright, ...sizes[size])
+      .toFormat(format, options)
+      .toBuffer();
+    for (const [query, side] of [
+      ['', 512],
+      ['?size=small', 128],
+    ]) {
+      spawn.mockClear();
+      const image = await stored(picture, query);
+      expect(spawn).toHaveBeenCalledTimes(processes);
+      expect(await sharp(image).metadata()).toMatchObject({ width: side, height: side });
+      expect(await quartersOf(image)).toEqual(upright);
+    }
+  },
+);
 
 // How each orientation's pixels lie in the file, worked out from the EXIF definitions.
 test.each([
@@ -133,7 +147,7 @@ test('a refused upload names its cause and leaves the old photo', async () => {
   const refusals = [
     [firstHalf(await noisy.clone().jpeg().toBuffer()), '422 bad_photo', /incomplete/],
     [
-      firstHalf(await noisy.clone().jpeg({ progressive: true }).toBuffer()),
+      firstHalf(await noisy.clone().resize(1200).jpeg({ progressive: true }).toBuffer()),
       '422 bad_photo',
       /incomplete/,
     ],
