@@ -103,7 +103,7 @@ test('a saved balance says how old it is until the server confirms it', async ()
   await untilSaved('"remaining":12');
   standIn.on('GET /balance', never);
   await coldStart();
-  await screen.findByText('12 days remaining', { includeHiddenElements: true, interval: 1 });
+  await screen.findByText('12 days remaining', { includeHiddenElements: true }, { interval: 1 });
   expect(screen.getByText(/^As of/, { includeHiddenElements: true })).toBeTruthy();
 });
 
