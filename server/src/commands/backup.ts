@@ -3,6 +3,7 @@ import { mkdtemp, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
 import { requireExistingDatabase, sqlitePath, type DatabaseLocation } from '../db/connection';
+import { requireDriver } from '../db/sqlite';
 
 async function sync(path: string): Promise<void> {
   const file = await open(path, 'r+');
@@ -34,6 +35,7 @@ export async function backup(location: DatabaseLocation, file: string): Promise<
   if (existing && !(existing.isFile() && existing.size === 0)) {
     throw new Error(`${target} already exists. Choose a new file name.`);
   }
+  requireDriver();
   const database = new Sqlite(sqlitePath(location.dataDir), { fileMustExist: true });
   try {
     // One stray command makes an empty database, and its copies would pass for backups for years.

@@ -67,14 +67,24 @@ test('a taken port is named in one line', async () => {
   );
 });
 
-test('an SQLite driver that does not load is named in one line', async () => {
+test('an SQLite driver that does not load is named in one line by each command', async () => {
   const breakDriver = `const load = process.dlopen;
     process.dlopen = (module, file) => load(module, file.replace('better_sqlite3', 'missing'));`;
   const NODE_OPTIONS = `--import=data:text/javascript;base64,${btoa(breakDriver)}`;
-  await expectRefusal(
-    run(['serve'], { dataDir: temporaryFolder() }, { settings: { NODE_OPTIONS } }),
-    'npm rebuild better-sqlite3',
-  );
+  const dataDir = temporaryFolder();
+  await openTestDatabase({ dataDir });
+  const commands = [
+    ['serve'],
+    ['setup-code'],
+    ['code', 'ada@example.org'],
+    ['backup', join(dataDir, 'copy')],
+  ];
+  for (const command of commands) {
+    await expectRefusal(
+      run(command, { dataDir }, { settings: { NODE_OPTIONS } }),
+      'npm rebuild better-sqlite3',
+    );
+  }
 });
 
 test("a newer release's database is refused in one line by each command that would write", async () => {
