@@ -10,7 +10,7 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 // ECMAScript reads a date without a time as UTC, where every day has the same length.
 export function addDays(date: CalendarDate, days: number): CalendarDate {

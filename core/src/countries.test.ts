@@ -30,6 +30,10 @@ test.each([
   ['turkey', 'TR'],
   ['+33', 'FR'],
   ['0033', 'FR'],
+  ['44', 'GB'],
+  ['+1', 'US'],
+  ['7', 'RU'],
+  ['+358', 'FI'],
   ['٦٢', 'ID'],
   ['atlantis', undefined],
 ])('a search for %j puts %s first', (typed, country) => {

@@ -1,5 +1,6 @@
 import { getCountry } from 'countries-and-timezones';
 import { getCountries, getCountryCallingCode, type CountryCode } from 'libphonenumber-js/max';
+import metadata from 'libphonenumber-js/max/metadata';
 
 import { searchForm } from './text';
 
@@ -31,6 +32,9 @@ export function countryInSentence(country: CountryCode): string {
 
 export const callingCode = (country: CountryCode) => `+${getCountryCallingCode(country)}`;
 
+/** The country that a calling code stands for first: the United Kingdom for 44, not Guernsey. */
+export const mainCountryOf = (digits: string) => metadata.country_calling_codes[digits]?.[0];
+
 /** What else people type when they look for these. */
 const aliases: Partial<Record<CountryCode, string[]>> = {
   AE: ['UAE'],
@@ -45,13 +49,14 @@ const aliases: Partial<Record<CountryCode, string[]>> = {
   VA: ['Vatican'],
 };
 
-/** The countries that match a name, a code or a calling code: exact matches first, then by name. */
+/** The countries that match a name, a code or a calling code: best matches first, then by name. */
 export function searchCountries(typed: string): CountryCode[] {
   const wanted = searchForm(typed).replace(/^(00)?(?=\d)/, '+');
   const matches = countryCodes.flatMap((country) => {
     const name = searchForm(countryName(country));
     const others = [country, callingCode(country), ...(aliases[country] ?? [])].map(searchForm);
     const rank = [
+      wanted.startsWith('+') && country === mainCountryOf(wanted.slice(1)),
       name === wanted || others.includes(wanted),
       name.startsWith(wanted),
       name.includes(wanted) || others.some((other) => other.startsWith(wanted)),

@@ -5,10 +5,15 @@ export const noApprover: Problem = {
   message: 'No approver assigned, contact your administrator',
 };
 
+export const noteRequired: Problem = {
+  code: 'note_required',
+  message: 'Note required',
+  field: 'note',
+};
+
 export function checkDecisionNote(decision: {
   approve: boolean;
   note?: string | null;
 }): Problem | undefined {
-  if (decision.approve || decision.note) return undefined;
-  return { code: 'note_required', message: 'Note required', field: 'note' };
+  return decision.approve || decision.note ? undefined : noteRequired;
 }

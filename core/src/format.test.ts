@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatDate, formatDateRange, formatDays } from './format';
+import { formatDate, formatDateRange, formatDays, formatWorkingWeek } from './format';
 import { inEveryZone } from './testing/zones';
 
 test.each([
@@ -13,6 +13,18 @@ test.each([
   [-0.5, '−0.5 days'],
 ])('%d is "%s"', (days, text) => {
   expect(formatDays(days)).toBe(text);
+});
+
+test.each([
+  [[6, 0], 'Mon – Fri'],
+  [[5, 6], 'Sun – Thu'],
+  [[1, 2, 3], 'Thu – Sun'],
+  [[2, 3, 4], 'Fri – Mon'],
+  [[0, 2, 4, 6], 'Mon, Wed, Fri'],
+  [[1, 2, 3, 4, 5], 'Sat, Sun'],
+  [[], 'every day'],
+])('with %j off, someone works %s', (weekendDays, text) => {
+  expect(formatWorkingWeek(weekendDays)).toBe(text);
 });
 
 inEveryZone(() => {

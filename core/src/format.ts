@@ -40,3 +40,17 @@ export function formatDateRange({ startDate, endDate }: DateRange, style: DateSt
   const sameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
   return `${write(startDate, style, sameMonth ? '' : ' MMM')} – ${formatDate(endDate, style)}`;
 }
+
+const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+/** The days that someone works: "Mon – Fri", "Thu – Sun" or "Mon, Wed, Fri". 0 is Sunday. */
+export function formatWorkingWeek(weekendDays: readonly number[]): string {
+  const works = (day: number) => !weekendDays.includes(day % 7);
+  const nameOf = (day: number) => WEEKDAY_NAMES[day % 7];
+  const days = [1, 2, 3, 4, 5, 6, 7].filter(works);
+  if (days.length === 7) return 'every day';
+  const [first, ...otherStarts] = days.filter((day) => !works(day - 1));
+  return first !== undefined && otherStarts.length === 0 && days.length > 2
+    ? `${nameOf(first)} – ${nameOf(first + days.length - 1)}`
+    : days.map(nameOf).join(', ');
+}

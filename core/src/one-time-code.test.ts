@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { CODE_ALPHABET, readCode } from './one-time-code';
+import { CODE_ALPHABET, mayBeSignInCode, readCode } from './one-time-code';
 import { holds } from './testing/properties';
 
 test.each([
@@ -39,4 +39,9 @@ test('any code survives any letter case and any separators', () => {
       expect(readCode(typed.join(''))).toBe(keys.map(({ character }) => character).join(''));
     }),
   );
+});
+
+test('only twelve characters of the alphabet may be a sign-in code', () => {
+  const typed = ['7K01-QX9M-22AB', ' 7k01qx9m22ab', '7K01-QX9M', 'tea at the north gate'];
+  expect(typed.map(mayBeSignInCode)).toEqual([true, true, false, false]);
 });

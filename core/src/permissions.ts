@@ -23,6 +23,11 @@ export function canReadRecordsOf(viewer: Viewer, owner: Owner): boolean {
   return viewer.id === owner.id || viewer.role === 'admin' || canDecideFor(viewer, owner);
 }
 
+/** Recording leave and giving days back are for the superior and the admins, never for oneself. */
+export function canManageLeaveOf(viewer: Viewer, owner: Owner): boolean {
+  return viewer.id !== owner.id && canReadRecordsOf(viewer, owner);
+}
+
 export function canBeSuperiorOf(candidate: Viewer & { active: boolean }, owner: Owner): boolean {
   return (
     candidate.active &&

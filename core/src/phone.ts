@@ -1,18 +1,14 @@
 import {
-  AsYouType,
-  findPhoneNumbersInText,
   getCountryCallingCode,
-  isValidPhoneNumber,
   parsePhoneNumberFromString,
-  validatePhoneNumberLength,
   type CountryCode,
+  type PhoneNumber,
 } from 'libphonenumber-js/max';
-import metadata from 'libphonenumber-js/max/metadata';
 
-import { countryInSentence } from './countries';
-import { asciiDigits } from './digits';
-import type { Outcome } from './problem';
-import { cleanLine } from './text';
+import { countryOf, whyInvalid } from './phone-faults';
+import { findReadings, numberText } from './phone-readings';
+import type { Problem } from './problem';
+import { isFarTooLong, MAX_LABEL_LENGTH } from './text';
 
 /** What a phone field holds: the text, and the country for a number without a country code. */
 export interface PhoneEntry {
@@ -20,85 +16,39 @@ export interface PhoneEntry {
   country: CountryCode;
 }
 
-// How far to look for a valid number with more digits, or with fewer.
-const lengthSteps = [1, 2, 3, 4, 5, 6];
-
-function plainText(typed: string): string {
-  return asciiDigits(cleanLine(typed))
-    .normalize('NFKC')
-    .replace(/^tel: ?/i, '')
-    .replace(/^\( ?\+/, '+(');
+export interface PhoneProblem extends Problem {
+  /** The numbers that may have been meant, in E.164. */
+  readings?: string[];
 }
 
-const dialled = (text: string) => text.replace(/[^\d+]/g, '');
+type PhoneOutcome =
+  { value: string | null; problem?: undefined } | { value?: undefined; problem: PhoneProblem };
 
-function parse(text: string, country: CountryCode) {
-  return parsePhoneNumberFromString(text, { defaultCountry: country, extract: false });
+function refusal(message: string, offered: PhoneNumber[] = []): PhoneOutcome {
+  const readings = offered.length > 0 ? offered.map(({ number }) => number) : undefined;
+  return { problem: { code: 'invalid', message, field: 'phone', readings } };
 }
 
-/** The country that a whole or partial number belongs to. Satellite phones, for one, have none. */
-function countryOf(text: string, chosen: CountryCode): CountryCode | undefined {
-  const reader = new AsYouType(chosen);
-  reader.input(dialled(text));
-  const code = reader.getCallingCode();
-  if (!code || code === getCountryCallingCode(chosen)) return chosen;
-  // Where countries share a code, the main one is listed first.
-  return metadata.country_calling_codes[code]?.[0];
-}
-
-function holdsSeveralNumbers(text: string, country: CountryCode): boolean {
-  if (findPhoneNumbersInText(text, country).length > 1) return true;
-  // The search above misses numbers with only a space between them.
-  return Array.from(text.matchAll(/\d\D/g)).some(({ index }) =>
-    [text.slice(0, index + 1), text.slice(index + 1)].every((part) =>
-      isValidPhoneNumber(dialled(part), country),
-    ),
-  );
-}
-
-function lengthFault(text: string, country: CountryCode): 'short' | 'long' | undefined {
-  const verdict = validatePhoneNumberLength(text, country);
-  if (verdict === 'TOO_SHORT') return 'short';
-  if (verdict === 'TOO_LONG') return 'long';
-  // A length that suits some of a country's numbers can still be wrong for these first digits.
-  const digits = dialled(text);
-  const isValid = (candidate: string) => isValidPhoneNumber(candidate, country);
-  const short = lengthSteps.some((count) => isValid(digits + '5'.repeat(count)));
-  const long = lengthSteps.some((count) => isValid(digits.slice(0, -count)));
-  if (short === long) return undefined;
-  return short ? 'short' : 'long';
-}
-
-function whyInvalid(text: string, country: CountryCode): string {
-  if (holdsSeveralNumbers(text, country))
-    return 'This looks like two numbers. Enter one number only';
-  if (parse(text, country)?.ext) return 'Enter the number without its extension';
-
-  const verdict = validatePhoneNumberLength(text, country);
-  if (verdict === 'INVALID_COUNTRY') return 'Unknown country code';
-  // The library also takes a lone digit for no number.
-  if (verdict === 'NOT_A_NUMBER' && !/^\+? ?\d$/.test(text)) {
-    return 'Enter a phone number in digits';
-  }
-
-  const home = countryOf(text, country);
-  const place = home && countryInSentence(home);
-  const fault = verdict === 'NOT_A_NUMBER' ? 'short' : lengthFault(text, country);
-  if (fault) return `This number is too ${fault}${place ? ` for ${place}` : ''}`;
-  return `This is not a valid number${place ? ` in ${place}` : ''}`;
-}
-
-/** Reads a number however it was typed. Gives E.164, or null when the field is empty. */
-export function readPhone(typed: string, country: CountryCode): Outcome<string | null> {
-  const text = plainText(typed);
+/**
+ * Reads a number however it was typed. Gives E.164, or null when the field is empty. It never
+ * guesses: text that could be several numbers is refused, with each of them.
+ */
+export function readPhone(typed: string, country: CountryCode): PhoneOutcome {
+  if (isFarTooLong(typed, MAX_LABEL_LENGTH)) return refusal('This is too long for a phone number');
+  const text = numberText(typed);
   if (text === '') return { value: null };
 
-  // People write 00 for the plus even where another prefix is dialled.
-  const number = [text, text.replace(/^00/, '+')]
-    .map((reading) => parse(reading, country))
-    .find((reading) => reading?.isValid() && !reading.ext);
-  if (number) return { value: number.number };
-  return { problem: { code: 'invalid', message: whyInvalid(text, country), field: 'phone' } };
+  const { likely, foreign } = findReadings(text, country);
+  const all = foreign ? [foreign, ...likely] : likely;
+  if (all.length > 1) {
+    const choices = all.map((number) => number.formatInternational()).join(' or ');
+    return refusal(`This could be ${choices}. Which one is yours?`, all);
+  }
+  if (likely[0]) return { value: likely[0].number };
+
+  // A slip in a national number can make a valid foreign one, so that is only offered.
+  const suggestion = foreign ? `. Did you mean ${foreign.formatInternational()}?` : '';
+  return refusal(whyInvalid(text, country) + suggestion, all);
 }
 
 /** A stored number as it is shown, such as "+44 20 7946 0958". */
@@ -118,11 +68,12 @@ export function phoneEntry(stored: string | null, fallback: CountryCode): PhoneE
 
 /** The entry after typing. A plus and a country code switch the country at once. */
 export function withText({ country }: PhoneEntry, text: string): PhoneEntry {
-  const plain = plainText(text);
+  if (isFarTooLong(text, MAX_LABEL_LENGTH)) return { text, country };
+  const plain = numberText(text);
   // A prefix such as 00 means something else in the next country, so that waits for `phoneEntry`.
   if (!plain.startsWith('+')) return { text, country };
-  const number = parse(plain, country);
-  const own = number?.isValid() ? number.country : countryOf(plain, country);
+  const number = findReadings(plain, country).likely[0];
+  const own = number ? number.country : countryOf(plain, country);
   return { text, country: own ?? country };
 }
 

@@ -3,6 +3,7 @@ export const pictureRefusals = {
   heic: 'HEIC photos cannot be read here. Save the photo as a JPEG and try again',
   unreadable: 'This file is not a readable JPEG, PNG, WebP or AVIF picture',
   damaged: 'This photo is damaged or incomplete. Choose another one',
+  slow: 'This photo takes too long to read. Choose a smaller one',
 };
 
 export function isHeic(bytes: Uint8Array): boolean {

@@ -16,6 +16,7 @@ export const problemStatus = {
   type_in_use: 409,
   has_reports: 409,
   last_admin: 409,
+  not_saved: 409,
   too_large: 413,
   no_working_days: 422,
   insufficient_balance: 422,

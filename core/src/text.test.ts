@@ -6,7 +6,9 @@ import {
   cleanIdentifier,
   cleanLine,
   cleanNote,
+  dictionaryForm,
   hasBrokenCharacter,
+  numberForm,
   searchForm,
   textLength,
 } from './text';
@@ -104,4 +106,9 @@ test.each([
   ['שָׂרָה', 'שרה'],
 ])('a search finds %s by "%s"', (stored, typed) => {
   expect(searchForm(stored)).toContain(searchForm(typed));
+});
+
+test('a password is looked up, and a number read, whatever the keyboard', () => {
+  expect(dictionaryForm(' Ｐásswørd١ ')).toBe('password1');
+  expect(numberForm('\u200f ١２.５ ')).toBe('12.5');
 });

@@ -16,6 +16,14 @@ export function textLength(text: string): number {
   return Array.from(text).length;
 }
 
+/**
+ * Whether text is too long for any cleaning to bring it within a limit. Ask this first: putting a
+ * long run of combining marks in order takes quadratic time.
+ */
+export function isFarTooLong(typed: string, maxLength: number): boolean {
+  return typed.length > maxLength * 10;
+}
+
 export function looksEmpty(text: string): boolean {
   return !visible.test(text);
 }
@@ -68,15 +76,30 @@ const plainLetters: Record<string, string> = {
   '\u06cc': '\u064a', '\u0649': '\u064a', '\u06a9': '\u0643', '\u0629': '\u0647',
 };
 
-/** The form in which searches compare text: no letter case, accents or keyboard differences. */
+function withoutMarks(text: string): string {
+  return cleanIdentifier(text).normalize('NFKD').replace(optionalMarks, '');
+}
+
+function foldLetters(text: string): string {
+  // By way of capitals, so that ß meets ss and ı meets i.
+  const lowerCase = withoutMarks(text).toUpperCase().toLowerCase();
+  return lowerCase.replace(/[^ -~]/g, (letter) => plainLetters[letter] ?? letter);
+}
+
+/**
+ * The form in which searches compare text: no letter case, accents or keyboard differences.
+ * Names are stored in it too, so changing it takes a migration.
+ */
 export function searchForm(text: string): string {
-  return (
-    cleanIdentifier(text)
-      .normalize('NFKD')
-      .replace(optionalMarks, '')
-      // By way of capitals, so that ß meets ss and ı meets i.
-      .toUpperCase()
-      .toLowerCase()
-      .replace(/[^ -~]/g, (letter) => plainLetters[letter] ?? letter)
-  );
+  return foldLetters(text);
+}
+
+/** A password or a code in plain lower case, to compare with a word list or an alphabet. */
+export function dictionaryForm(typed: string): string {
+  return foldLetters(typed);
+}
+
+/** A typed number with the digits 0 to 9, and without what a keyboard or a paste put around them. */
+export function numberForm(typed: string): string {
+  return withoutMarks(typed);
 }

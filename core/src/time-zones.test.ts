@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readTimeZone } from './time-zones';
+import { namesOfZone, readTimeZone } from './time-zones';
 
 test.each([
   ['Europe/London', 'Europe/London'],
@@ -18,3 +18,9 @@ test.each(['', 'Mars/Olympus', 'BST', 'ist', '+01:00', 'T1200+0100', '2027-03-08
     expect(readTimeZone(typed)).toBeUndefined();
   },
 );
+
+test('a renamed zone is found by either name', () => {
+  expect(namesOfZone('Europe/Kyiv')).toContain('Europe/Kiev');
+  expect(namesOfZone('Asia/Calcutta')).toContain('Asia/Kolkata');
+  expect(namesOfZone('Europe/Kyiv')).not.toContain('Europe/Athens');
+});

@@ -1,7 +1,16 @@
 import { getAllTimezones } from 'countries-and-timezones';
 
+const zones = getAllTimezones({ deprecated: true });
+
 /** Linked names too, since people look for their own city. Hermes has no Intl.supportedValuesOf. */
-export const timeZoneNames = Object.keys(getAllTimezones({ deprecated: true })).sort();
+export const timeZoneNames = Object.keys(zones).sort();
+
+/** Every name for the same clock, such as Europe/Kiev for Europe/Kyiv. */
+export function namesOfZone(timeZone: string): string[] {
+  const all = Object.values(zones);
+  const main = all.find(({ name }) => name === timeZone)?.aliasOf ?? timeZone;
+  return all.filter(({ name, aliasOf }) => (aliasOf ?? name) === main).map(({ name }) => name);
+}
 
 /** The IANA name in its usual letter case, or undefined when there is no such zone. */
 export function readTimeZone(typed: string): string | undefined {

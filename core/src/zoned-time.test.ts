@@ -26,6 +26,7 @@ inEveryZone(() => {
   test.each([
     ['Europe/Berlin', '2027-03-28', '02:30'],
     ['America/Santiago', '2027-09-05', '00:00'],
+    ['Pacific/Apia', '2011-12-30', '12:00'],
   ])('%s skips %s %s', (zone, date, time) => {
     expect(instantOf({ date, time }, zone)).toBeUndefined();
   });

@@ -12,7 +12,9 @@ export interface ExchangeState {
 
 export const LAPSED_REASON = 'A shift started before the exchange was decided';
 
-const moves: Partial<Record<ExchangeStatus, Partial<Record<ExchangeAction, ExchangeStatus>>>> = {
+type Transitions = Partial<Record<ExchangeAction, ExchangeStatus>>;
+
+const transitions: Partial<Record<ExchangeStatus, Transitions>> = {
   AwaitingColleague: {
     accept: 'AwaitingApproval',
     decline: 'ColleagueDeclined',
@@ -21,7 +23,12 @@ const moves: Partial<Record<ExchangeStatus, Partial<Record<ExchangeAction, Excha
   AwaitingApproval: { approve: 'Approved', reject: 'Rejected', cancel: 'Cancelled' },
 };
 
-const standing: Record<ExchangeStatus, string> = {
+/** Who may take the action is the caller's to check. */
+export function statusAllows(status: ExchangeStatus, action: ExchangeAction): boolean {
+  return transitions[status]?.[action] !== undefined;
+}
+
+const whyNot: Record<ExchangeStatus, string> = {
   AwaitingColleague: 'The colleague has not answered this exchange yet',
   AwaitingApproval: 'This exchange is already accepted',
   ColleagueDeclined: 'This exchange is already declined',
@@ -48,7 +55,7 @@ export function nextExchangeStatus(
     const code = action === 'accept' || action === 'approve' ? 'shift_started' : 'already_decided';
     return { problem: { code, message: 'A shift has started, so this exchange is cancelled' } };
   }
-  const next = moves[exchange.status]?.[action];
+  const next = transitions[exchange.status]?.[action];
   if (next) return { value: next };
-  return { problem: { code: 'already_decided', message: standing[exchange.status] } };
+  return { problem: { code: 'already_decided', message: whyNot[exchange.status] } };
 }

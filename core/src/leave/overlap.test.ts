@@ -11,7 +11,8 @@ const oneDay = (date) => [{ startDate: date, endDate: date }];
 test.each(['2027-03-10', '2027-03-11', '2027-03-12'])('%s overlaps 10 to 12 March', (date) => {
   expect(checkOverlap(oneDay(date), [approved])).toEqual({
     code: 'overlap',
-    message: 'These dates overlap your approved request for 10 – 12 Mar 2027',
+    message:
+      'These dates overlap your approved request for 10 – 12 Mar 2027. Ask an administrator to give those days back',
   });
 });
 

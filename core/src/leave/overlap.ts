@@ -3,18 +3,31 @@ import { formatDateRange } from '../format';
 import type { Problem } from '../problem';
 import { liveLeaveStatuses, type LeaveStatus } from './status';
 
-/** Live requests overlap when they share a date, whatever their types and half days. */
+interface Names {
+  /** Set when the leave is being recorded for someone else. */
+  ownerName?: string;
+  superiorName?: string | null;
+}
+
+function adviceOnApproved({ ownerName, superiorName }: Names): string {
+  if (ownerName) return 'Give those days back first';
+  return `Ask ${superiorName ?? 'an administrator'} to give those days back`;
+}
+
+/** Live requests overlap when they hold the same date, whatever their types and half days. */
 export function checkOverlap(
   parts: readonly DateRange[],
-  ownRequests: readonly (DateRange & { status: LeaveStatus })[],
+  held: readonly (DateRange & { status: LeaveStatus })[],
+  names: Names = {},
 ): Problem | undefined {
-  const clash = ownRequests.find(
+  const clash = held.find(
     (request) =>
       liveLeaveStatuses.includes(request.status) &&
       parts.some((part) => rangesOverlap(part, request)),
   );
   if (!clash) return undefined;
-  const status = clash.status.toLowerCase();
-  const message = `These dates overlap your ${status} request for ${formatDateRange(clash)}`;
+  const whose = names.ownerName ? `${names.ownerName}'s` : 'your';
+  const fact = `These dates overlap ${whose} ${clash.status.toLowerCase()} request for ${formatDateRange(clash)}`;
+  const message = clash.status === 'Approved' ? `${fact}. ${adviceOnApproved(names)}` : fact;
   return { code: 'overlap', message };
 }

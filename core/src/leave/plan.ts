@@ -13,29 +13,48 @@ export interface LeavePart extends DateRange {
 export interface LeaveContext extends WorkCalendar {
   today: CalendarDate;
   deductsAnnual: boolean;
+  /** Whether a superior or an admin is entering it for someone else. */
+  recorded?: boolean;
 }
 
-export function allowedLeaveDates(today: CalendarDate, deductsAnnual: boolean): DateRange {
+export const endBeforeStart: Problem = {
+  code: 'invalid',
+  message: 'The end date cannot be before the start date',
+  field: 'endDate',
+};
+
+function earliestStart(today: CalendarDate, deductsAnnual: boolean, recorded: boolean) {
+  if (recorded) {
+    const lastYear = yearOf(today) - 1;
+    const rule = `Leave can be recorded from 1 January ${lastYear} on`;
+    return { date: wholeYear(lastYear).startDate, rule };
+  }
+  if (deductsAnnual) return { date: today, rule: 'Annual leave cannot start in the past' };
+  const rule = `Leave can start at most ${BACKDATING_DAYS} days in the past`;
+  return { date: addDays(today, -BACKDATING_DAYS), rule };
+}
+
+export function allowedLeaveDates(
+  today: CalendarDate,
+  deductsAnnual: boolean,
+  recorded = false,
+): DateRange {
   return {
-    startDate: deductsAnnual ? today : addDays(today, -BACKDATING_DAYS),
+    startDate: earliestStart(today, deductsAnnual, recorded).date,
     endDate: wholeYear(yearOf(today) + 1).endDate,
   };
 }
 
 function checkDates(leave: LeaveDates, context: LeaveContext): Problem | undefined {
-  if (leave.endDate < leave.startDate) {
-    const message = 'The end date cannot be before the start date';
-    return { code: 'invalid', message, field: 'endDate' };
-  }
+  if (leave.endDate < leave.startDate) return endBeforeStart;
   if (leave.halfDay && leave.endDate !== leave.startDate) {
     const message = 'A half day is for single-day requests only';
     return { code: 'invalid', message, field: 'halfDay' };
   }
-  const allowed = allowedLeaveDates(context.today, context.deductsAnnual);
+  const { today, deductsAnnual, recorded = false } = context;
+  const allowed = allowedLeaveDates(today, deductsAnnual, recorded);
   if (leave.startDate < allowed.startDate) {
-    const message = context.deductsAnnual
-      ? 'Annual leave cannot start in the past'
-      : `Leave can start at most ${BACKDATING_DAYS} days in the past`;
+    const message = earliestStart(today, deductsAnnual, recorded).rule;
     return { code: 'date_out_of_range', message, field: 'startDate' };
   }
   if (leave.endDate > allowed.endDate) {

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { anyCalendar, anyRange, holds } from '../testing/properties';
 import { inEveryZone } from '../testing/zones';
 import { splitByYear } from './plan';
-import { countWorkingDays } from './working-days';
+import { countWorkingDays, freeDates } from './working-days';
 
 const cases = [
   ['a plain week', '2027-03-08', '2027-03-12', {}, { 2027: 5 }],
@@ -69,4 +69,21 @@ test('a split gives each year that has a working day its own dates and days, in 
       expect(splitByYear({ ...range, halfDay: false }, calendar)).toEqual(expected);
     }),
   );
+});
+
+test('says which dates cost nothing: a holiday by its name, and days off together', () => {
+  const range = { startDate: '2027-12-23', endDate: '2027-12-28' };
+  const holidays = new Map([
+    ['2027-12-24', 'Christmas Eve'],
+    ['2027-12-28', 'Bank holiday'],
+  ]);
+  const weekend = { startDate: '2027-12-25', endDate: '2027-12-26', holidayName: null };
+  expect(freeDates(range, { weekendDays: [6, 0], worksHolidays: false, holidays })).toEqual([
+    { startDate: '2027-12-24', endDate: '2027-12-24', holidayName: 'Christmas Eve' },
+    weekend,
+    { startDate: '2027-12-28', endDate: '2027-12-28', holidayName: 'Bank holiday' },
+  ]);
+  expect(freeDates(range, { weekendDays: [6, 0], worksHolidays: true, holidays })).toEqual([
+    weekend,
+  ]);
 });

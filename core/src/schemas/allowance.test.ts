@@ -10,6 +10,7 @@ test.each([
   ['12.', 12],
   ['012', 12],
   ['12,5', 12.5],
+  ['16,8', 16.8],
   ['12.50', 12.5],
   ['12½', 12.5],
   ['12 ½', 12.5],
@@ -28,15 +29,15 @@ test.each(['', ' ', '-1', '366.5', '12.25', '1,000', '1 2', '1e2', '0x10', '12,5
   'refuses "%s" with the rule',
   (typed) => {
     const { error } = typedAllowanceDays.safeParse(typed);
-    expect(error.issues).toMatchObject([{ message: 'Enter 0 to 366 days, in steps of 0.5' }]);
+    expect(error.issues).toMatchObject([{ message: 'Enter 0 to 366 days, in steps of 0.1' }]);
   },
 );
 
 test('reads every allowance as each locale writes it', () => {
   const locale = fc.constantFrom('en', 'de', 'fr', 'ar-EG', 'fa', 'mr', 'bn');
   holds(
-    fc.property(fc.nat(732), locale, (halves, language) => {
-      expect(typedAllowanceDays.parse((halves / 2).toLocaleString(language))).toBe(halves / 2);
+    fc.property(fc.nat(3660), locale, (tenths, language) => {
+      expect(typedAllowanceDays.parse((tenths / 10).toLocaleString(language))).toBe(tenths / 10);
     }),
   );
 });

@@ -1,7 +1,7 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
-import { calendarDate, email, newPassword, requiredNote } from './fields';
-import { fullName } from './people';
+import { calendarDate, email, identifier, newPassword, oneTimeCode, requiredNote } from './fields';
+import { fullName, peopleQuery, profileChanges } from './people';
 
 const messagesOf = (schema, typed) =>
   schema.safeParse(typed).error?.issues.map(({ message }) => message);
@@ -75,4 +75,22 @@ test.each([
   ['2027-03-08T00:00:00Z', 'must be written as YYYY-MM-DD'],
 ])('the date %s %s', (typed, cause) => {
   expect(messagesOf(calendarDate('Start date'), typed)).toEqual([`Start date ${cause}`]);
+});
+
+test.each([
+  ['Name', fullName],
+  ['Phone', profileChanges.shape.phone],
+  ['Search', peopleQuery.shape.q],
+  ['E-mail', email],
+  ['Password', newPassword],
+  ['Code', oneTimeCode('Code')],
+  ['Number', identifier('Number')],
+  ['Reason', requiredNote('Reason')],
+])('%s refuses 60 KB of combining marks by length, before any cleaning', (label, schema) => {
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  const messages = messagesOf(schema, `a${'\u0301\u0323'.repeat(15_000)}`);
+  const cleanings = normalize.mock.calls.length;
+  normalize.mockRestore();
+  expect(messages).toEqual([expect.stringMatching(`^${label} can have at most`)]);
+  expect(cleanings).toBe(0);
 });

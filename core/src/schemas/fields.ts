@@ -6,6 +6,7 @@ import {
   cleanLine,
   cleanNote,
   hasBrokenCharacter,
+  isFarTooLong,
   MAX_LABEL_LENGTH,
   MAX_NOTE_LENGTH,
   textLength,
@@ -16,16 +17,15 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
 function text(label: string, maxLength: number, clean: (typed: string) => string) {
+  const tooLong = { error: `${label} can have at most ${maxLength} characters`, abort: true };
   return z
     .string({
       error: ({ input }) => `${label} ${input === undefined ? 'is required' : 'must be text'}`,
     })
+    .refine((typed) => !isFarTooLong(typed, maxLength), tooLong)
     .refine((typed) => !hasBrokenCharacter(typed), `${label} contains a broken character`)
     .overwrite(clean)
-    .refine((value) => textLength(value) <= maxLength, {
-      error: `${label} can have at most ${maxLength} characters`,
-      abort: true,
-    });
+    .refine((value) => textLength(value) <= maxLength, tooLong);
 }
 
 export const optionalLine = (label: string) => text(label, MAX_LABEL_LENGTH, cleanLine);

@@ -11,7 +11,7 @@ import {
   yearInAddress,
 } from './fields';
 import { pageQuery } from './lists';
-import { fullName } from './people';
+import { fullName, weekendDays } from './people';
 
 const timeZone = requiredLine('Time zone')
   .refine((typed) => readTimeZone(typed) !== undefined, 'Choose a time zone such as Europe/London')
@@ -19,12 +19,6 @@ const timeZone = requiredLine('Time zone')
 
 const countryRule = 'Choose a country such as GB';
 const country = z.string(countryRule).trim().toUpperCase().pipe(z.enum(countryCodes, countryRule));
-
-const weekdayRule = 'Weekend days are numbers from 0 (Sunday) to 6';
-const weekendDays = z
-  .array(z.literal([0, 1, 2, 3, 4, 5, 6], weekdayRule), weekdayRule)
-  .overwrite((days) => [...new Set(days)])
-  .max(6, 'At least one day of the week must be a working day');
 
 export const organisation = z.object({
   id: z.string(),

@@ -1,0 +1,37 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { anyCalendar, anyRange, holds } from '../testing/properties';
+import { chargedDates, chargedDays, givenBackRanges, heldRanges, markDays } from './day-marks';
+import { daysGivenBack, markGivenBack } from './give-back';
+import { countWorkingDays, datesIn } from './working-days';
+
+test('a range counts only the charged dates inside it', () => {
+  const leave = { startDate: '2027-04-29', dayMarks: 'cc--cbc', halfDay: false };
+  expect(chargedDays(leave, { startDate: '2027-04-01', endDate: '2027-04-30' })).toBe(2);
+  expect(chargedDates(leave, { startDate: '2027-05-01', endDate: '2027-05-31' })).toEqual([
+    '2027-05-03',
+    '2027-05-05',
+  ]);
+});
+
+test('after any give-backs, each date is held or given back, and each day is charged or came back once', () => {
+  const giveBacks = fc.array(anyRange(30, 8), { maxLength: 6 });
+  holds(
+    fc.property(anyRange(10, 25), anyCalendar, giveBacks, (range, calendar, ranges) => {
+      const leave = { ...range, halfDay: false, dayMarks: markDays(range, calendar) };
+      let cameBack = 0;
+      const returnedDates = [];
+      for (const dates of ranges) {
+        cameBack += daysGivenBack({ chargedDates: chargedDates(leave), halfDay: false }, dates);
+        const { dayMarks, returned } = markGivenBack(leave, dates);
+        returnedDates.push(...returned.flatMap(datesIn));
+        leave.dayMarks = dayMarks;
+      }
+      expect(chargedDays(leave) + cameBack).toBe(countWorkingDays(leave, calendar));
+      expect(givenBackRanges(leave).flatMap(datesIn)).toEqual(returnedDates.sort());
+      expect([...heldRanges(leave).flatMap(datesIn), ...returnedDates].sort()).toEqual(range.dates);
+      expect(markDays(range, calendar, leave.dayMarks)).toBe(leave.dayMarks);
+    }),
+  );
+});
