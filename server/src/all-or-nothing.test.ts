@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { issueSetupCode } from './org/setup';
+import { issueSetupCode } from './setup/create-organisation';
 import { allRows, breakTable, openTestDatabase, postgresUrl } from './testing/database';
 import { approve, invitationForm, organisationForm } from './testing/organisation';
 import { quarters, upload } from './testing/photos';
@@ -15,7 +15,7 @@ const photo = await quarters().png().toBuffer();
 const changes = [
   ['a split request', 'leaveRequests', (w) => w.ask(w.owner, '2027-12-30', '2028-01-04', { leaveTypeId: w.sick.id }), 'new.year = 2028'],
   ['a swap', 'guardExchanges', (w) => approve(w.superior, w.accepted)],
-  ['a holiday', 'recounts', (w) => w.admin.post('/admin/holidays', { date: w.request.startDate, name: 'Feast' })],
+  ['a holiday', 'leaveEvents', (w) => w.admin.post('/admin/holidays', { date: w.request.startDate, name: 'Feast' })],
   ['an invitation', 'allowances', (w) => w.admin.post('/admin/users', invitationForm({ entitledDays: 12 }))],
   ['a deactivation', 'guardExchanges', (w) => w.change(w.owner, { active: false })],
   ['the deletion of a shift', 'guardShifts', (w) => w.admin.delete(`/admin/guard-shifts/${w.asked.requesterShiftId}`)],

@@ -1,15 +1,16 @@
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
+import { adminRoutes } from './admin/routes';
 import { approvalRoutes } from './approvals/routes';
 import { requireSignIn } from './auth/authenticate';
 import { authRoutes } from './auth/routes';
 import type { Db } from './db/tables';
 import { guardRoutes } from './guard/routes';
 import { MAX_JSON_BYTES, readJsonBodies } from './http/bodies';
+import { compressAnswers } from './http/compression';
 import { answerBrokenRequest, errorHandler, sendProblem, type Log } from './http/errors';
 import { describeApi } from './http/openapi';
-import { serialiserCompiler } from './http/serialiser';
 import { unknownAddress, validatorCompiler } from './http/validation';
 import { serveWebBuild, setSecurityHeaders } from './http/web';
 import { leaveAdminRoutes } from './leave/admin-routes';
@@ -18,6 +19,10 @@ import { orgRoutes } from './org/routes';
 import { peopleRoutes } from './people/routes';
 import { profileRoutes } from './profile/routes';
 import { MINUTE_MS, type Clock } from './services';
+import { setupRoutes } from './setup/routes';
+import { teamRoutes } from './team/routes';
+import { acceptIdempotencyKeys } from './writes/keys';
+import { writeRoutes } from './writes/routes';
 
 export interface AppOptions {
   /** Already migrated. The caller closes it. */
@@ -33,7 +38,9 @@ export interface AppOptions {
 }
 
 const subjects = [
+  setupRoutes,
   authRoutes,
+  writeRoutes,
   orgRoutes,
   peopleRoutes,
   profileRoutes,
@@ -41,6 +48,8 @@ const subjects = [
   leaveAdminRoutes,
   guardRoutes,
   approvalRoutes,
+  teamRoutes,
+  adminRoutes,
 ];
 
 /** The whole server, ready to listen or to have requests injected. */
@@ -60,7 +69,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serialiserCompiler);
+  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => sendProblem(reply, unknownAddress));
   app.addHook('onRequest', (_request, reply, done) => {
@@ -70,9 +79,11 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   if (onRoute) app.addHook('onRoute', onRoute);
   readJsonBodies(app);
   requireSignIn(app, services);
+  acceptIdempotencyKeys(app);
   setSecurityHeaders(app);
 
   const api = app.withTypeProvider<ZodTypeProvider>();
+  await compressAnswers(app);
   await describeApi(api);
   for (const addRoutes of subjects) addRoutes(api, services);
   if (webRoot) await serveWebBuild(app, webRoot);

@@ -4,6 +4,7 @@ import { Command } from 'commander';
 import { version } from '../../package.json';
 import { backup } from './commands/backup';
 import { newSetupCode, newSignInCode } from './commands/codes';
+import { restore } from './commands/restore';
 import { webRoot } from './paths';
 import { readSettings } from './settings';
 
@@ -41,8 +42,16 @@ program
 
 program
   .command('backup <file>')
-  .description('write a consistent copy of the embedded database, even while the server runs')
-  .action(async (file: string) => console.log(`Saved ${await backup(settings(), file)}`));
+  .description('write a consistent copy of either database to a new file, even while serving')
+  .action(async (file: string) => console.log(await backup(settings(), file)));
+
+program
+  .command('restore <file>')
+  .description('load a backup into either database, all or nothing; stop the server first')
+  .option('--replace', 'replace existing data, after saving it in DATA_DIR')
+  .action(async (file: string, options: { replace?: boolean }) =>
+    console.log(await restore(settings(), file, options)),
+  );
 
 program.parseAsync().catch((error: unknown) => {
   program.error(error instanceof Error ? error.message : String(error));

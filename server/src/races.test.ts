@@ -3,7 +3,16 @@ import { describe, expect, test } from 'vitest';
 
 import { startSite } from './operations/testing/site';
 import { takingTurns } from './testing/database';
-import { answer, approve, cancel, idsOf, offer, reject, startTeam } from './testing/organisation';
+import {
+  answer,
+  approve,
+  cancel,
+  giveBack,
+  idsOf,
+  offer,
+  reject,
+  startTeam,
+} from './testing/organisation';
 import { ok, startServer, tally } from './testing/server';
 
 const fifty = (call) => Array.from({ length: 50 }, (_, index) => call(index));
@@ -36,7 +45,13 @@ describe.for([
     );
     expect(await tally(calls)).toEqual({ 200: 1, '409 already_decided': 49 });
     const winner = (await Promise.all(calls)).find(({ status }) => status === 200);
-    expect(await employee.read(`/leave-requests/${request.id}`)).toEqual(winner.body);
+    const caller = winner.body.status === 'Cancelled' ? employee : superior;
+    expect(await caller.read(`/leave-requests/${request.id}`)).toEqual(winner.body);
+    expect(await employee.read(`/leave-requests/${request.id}`)).toEqual({
+      ...winner.body,
+      unseen: winner.body.status !== 'Cancelled',
+      canGiveBack: false,
+    });
   });
 
   test('simultaneous approvals stop at an allowance that was cut', async () => {
@@ -48,6 +63,35 @@ describe.for([
       200: 1,
       '422 insufficient_balance': 11,
     });
+  });
+
+  test('50 simultaneous give-backs return each date once', async () => {
+    const { admin, employee, superior, file } = await start();
+    const request = await ok(approve(superior, await file(employee, '2027-03-08', '2027-03-12')));
+    const calls = fifty((i) =>
+      giveBack(i % 3 ? superior : admin, request, addDays(monday(0), i % 4)),
+    );
+    expect(await tally(calls)).toEqual({ 200: 4, '409 already_decided': 46 });
+    const { days, givenBackDays, timeline } = await employee.read(`/leave-requests/${request.id}`);
+    expect([days, givenBackDays, timeline.length]).toEqual([1, 4, 6]);
+  });
+
+  test('50 simultaneous records and submits never overlap', async () => {
+    const { admin, employee, superior, record } = await start();
+    const calls = fifty((i) => record([employee, superior, admin][i % 3], employee, monday(i % 5)));
+    expect(await tally(calls)).toEqual({ 201: 5, '409 overlap': 45 });
+  });
+
+  test('simultaneous leave in the old year and the new spends a carried day once', async () => {
+    const { employee, superior, allow, limitCarry, record } = await start();
+    await allow(employee, 2026, 5);
+    await allow(employee, 2027, 2);
+    await limitCarry(2027, 5);
+    const calls = fifty((i) =>
+      record(superior, employee, addDays(monday(i % 2 ? -20 - (i >> 1) : i >> 1), 1)),
+    );
+    expect(await tally(calls)).toEqual({ 201: 7, '422 insufficient_balance': 43 });
+    expect((await employee.read('/balance?year=2027')).remaining).toBe(0);
   });
 
   test('50 simultaneous exchanges for one shift leave one open', async () => {

@@ -1,16 +1,13 @@
-import { canDecideFor } from '@employee-leave/core/permissions';
-import type { Approval, ApprovalPage } from '@employee-leave/core/schemas/approvals';
+import type { ApprovalPage } from '@employee-leave/core/schemas/approvals';
 import { sql } from 'kysely';
 
 import type { Session } from '../auth/sessions';
 import { inWindow, toPage, windowOf, type PageQuery, type PageWindow } from '../db/keyset';
 import { prepared, preparedFirst } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { findExchange, selectExchanges, type StoredExchange } from '../guard/exchanges';
-import { findRequest, selectRequests, type StoredRequest } from '../leave/requests';
-import { findOwner } from '../people/users';
-import { notFound } from '../refusal';
-import { toApprovals, type InboxEntry } from './context';
+import { selectExchanges } from '../guard/exchanges';
+import { selectRequests } from '../leave/requests';
+import { exchangeEntry, leaveEntry, toApprovals, type InboxEntry } from './context';
 
 interface Inbox {
   approverId: string;
@@ -40,28 +37,15 @@ const findWaitingExchanges = prepared((db, p: Inbox & PageWindow) =>
 
 const countWaiting = preparedFirst((db, p: Inbox) => {
   const count = db.selectFrom('users as u').select(db.fn.countAll().as('count'));
-  const leave = count
-    .innerJoin('leaveRequests as r', 'r.userId', 'u.id')
-    .where(isWaitingLeave(p))
-    // Always true, but it leads SQLite to the small index of waiting requests.
-    .where('r.submittedAt', '>', '');
-  const swaps = count
+  const leave = count.innerJoin('leaveRequests as r', 'r.userId', 'u.id').where(isWaitingLeave(p));
+  const exchanges = count
     .innerJoin('guardExchanges as e', 'e.requesterId', 'u.id')
     .where(isWaitingExchange(p));
-  return db.selectNoFrom(sql<number>`${leave} + ${swaps}`.as('total'));
+  return db.selectNoFrom(sql<number>`${leave} + ${exchanges}`.as('total'));
 });
 
-const leaveEntry = (request: StoredRequest) => ({
-  id: request.id,
-  at: request.submittedAt,
-  request,
-});
-
-const exchangeEntry = (exchange: StoredExchange) => ({
-  id: exchange.id,
-  at: exchange.createdAt,
-  exchange,
-});
+export const countInbox = async (db: Db, inbox: Inbox) =>
+  (await countWaiting(db, inbox))?.total ?? 0;
 
 /** Oldest first, in a number of queries that does not depend on the page's length. */
 export async function listInbox(
@@ -78,27 +62,6 @@ export async function listInbox(
 
   const { items, nextCursor } = toPage(entries, query.limit, 'at');
   const isWhole = !query.cursor && !nextCursor;
-  const total = isWhole ? items.length : ((await countWaiting(db, inbox))?.total ?? 0);
+  const total = isWhole ? items.length : await countInbox(db, inbox);
   return { items: await toApprovals(db, approver, now, items), nextCursor, total };
-}
-
-async function findEntry(db: Db, approver: Session, id: string): Promise<InboxEntry | undefined> {
-  const leave = await findRequest(db, id);
-  if (leave) return canDecideFor(approver, leave.owner) ? leaveEntry(leave.request) : undefined;
-  const exchange = await findExchange(db, { id });
-  if (!exchange) return undefined;
-  const owner = await findOwner(db, { id: exchange.requesterId, orgId: approver.orgId });
-  return owner && canDecideFor(approver, owner) ? exchangeEntry(exchange) : undefined;
-}
-
-/** An item in any status, for the requester's current superior alone. */
-export async function readApproval(
-  db: Db,
-  approver: Session,
-  now: string,
-  id: string,
-): Promise<Approval> {
-  const entry = await findEntry(db, approver, id);
-  const [item] = await toApprovals(db, approver, now, entry ? [entry] : []);
-  return item ?? notFound('request');
 }

@@ -1,16 +1,24 @@
-import { approval, approvalPage, decision } from '@employee-leave/core/schemas/approvals';
+import {
+  approvalDetail,
+  overlapsQuery,
+  teamOverlap,
+  approvalPage,
+  decision,
+  waitingCount,
+} from '@employee-leave/core/schemas/approvals';
 import { guardExchange } from '@employee-leave/core/schemas/guard';
 import { leaveRequestDetail } from '@employee-leave/core/schemas/leave';
-import { pageQuery } from '@employee-leave/core/schemas/lists';
+import { pageOf, pageQuery } from '@employee-leave/core/schemas/lists';
 import { z } from 'zod';
 
-import { withOrgLock } from '../db/locks';
-import { decideExchange } from '../guard/swaps';
+import { decideExchange } from '../guard/exchange-actions';
 import { idParams, type Api } from '../http/api';
 import { decideLeave } from '../leave/decide';
 import { findRequest } from '../leave/requests';
 import { instant, type Services } from '../services';
-import { listInbox, readApproval } from './inbox';
+import { withOrgLock } from '../writes/locks';
+import { listOverlaps, readApproval } from './detail';
+import { countInbox, listInbox } from './inbox';
 
 const decided = z.union([leaveRequestDetail, guardExchange]);
 
@@ -24,9 +32,29 @@ export function approvalRoutes(api: Api, services: Services): void {
   );
 
   api.get(
+    '/approvals/count',
+    { schema: { response: { 200: waitingCount } } },
+    async ({ viewer }) => ({
+      total: await countInbox(db, { approverId: viewer.id, now: instant(clock()) }),
+    }),
+  );
+
+  api.get(
     '/approvals/:id',
-    { schema: { params: idParams, response: { 200: approval } } },
+    { schema: { params: idParams, response: { 200: approvalDetail } } },
     ({ viewer, params }) => readApproval(db, viewer, instant(clock()), params.id),
+  );
+
+  api.get(
+    '/approvals/:id/overlaps',
+    {
+      schema: {
+        params: idParams,
+        querystring: overlapsQuery,
+        response: { 200: pageOf(teamOverlap) },
+      },
+    },
+    ({ viewer, params, query }) => listOverlaps(db, viewer, params.id, query),
   );
 
   api.post(

@@ -1,13 +1,12 @@
-import { preparedFirst } from '../db/prepared';
 import type { Db, UserRow } from '../db/tables';
 import { refuse } from '../refusal';
 import { instant } from '../services';
 import { CODE_LIFETIME_MS, newCode } from './secrets';
 import { forgetFailures } from './throttle';
 
-export const findAccount = preparedFirst((db, p: { email: string }) =>
-  db.selectFrom('users').selectAll().where('email', '=', p.email),
-);
+export function findAccount(db: Db, { email }: { email: string }): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
 
 export const noCode = { codeHash: null, codeExpiresAt: null };
 

@@ -1,8 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { requireAdmin } from '../db/locks';
 import { unauthenticated } from '../refusal';
 import type { Services } from '../services';
+import { requireAdmin } from '../writes/locks';
 import { resumeSession, type Session } from './sessions';
 
 declare module 'fastify' {

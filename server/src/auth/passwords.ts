@@ -1,4 +1,4 @@
-import { searchForm } from '@employee-leave/core/text';
+import { dictionaryForm } from '@employee-leave/core/text';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
@@ -8,24 +8,24 @@ import { refuse } from '../refusal';
 const hashing = pLimit(2);
 
 /** The library's default is argon2id with OWASP's recommended costs. */
-const hashPassword = (password: string) => hashing(() => hash(password));
+export const hashSlowly = (secret: string) => hashing(() => hash(secret));
 
 export async function hashNewPassword(password: string, field: string): Promise<string> {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
   // A common password is no better in other digits or between spaces.
-  const plain = searchForm(password);
+  const plain = dictionaryForm(password);
   if (plain === '' || dictionary['passwords-common'].includes(plain)) {
     refuse('invalid', 'This password is too common. Choose one that is harder to guess', field);
   }
-  return hashPassword(password);
+  return hashSlowly(password);
 }
 
 /** Takes as long without a stored hash, so that timing does not show which accounts exist. */
-export async function passwordMatches(
+export async function secretMatches(
   stored: string | null | undefined,
-  password: string,
+  secret: string,
 ): Promise<boolean> {
-  if (stored) return hashing(() => verify(stored, password));
-  await hashPassword(password);
+  if (stored) return hashing(() => verify(stored, secret));
+  await hashSlowly(secret);
   return false;
 }

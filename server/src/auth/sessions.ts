@@ -1,14 +1,21 @@
 import type { Viewer } from '@employee-leave/core/permissions';
+import type { SignedIn } from '@employee-leave/core/schemas/auth';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { preparedFirst } from '../db/prepared';
 import type { Db } from '../db/tables';
+import { readUser } from '../people/users';
 import { DAY_MS, instant } from '../services';
+import type { Caller } from '../writes/locks';
+import { deleteReceiptsUntil } from '../writes/receipts';
 import { digest, newToken } from './secrets';
 
 const IDLE_LIMIT_MS = 30 * DAY_MS;
+const RENEWAL_WAIT_MS = 200;
 
 /** Who is calling, as the database had it when the call arrived. */
-export interface Session extends Viewer {
+export interface Session extends Viewer, Caller {
+  token: string;
   tokenHash: string;
   timeZone: string;
 }
@@ -23,6 +30,16 @@ export const findSession = preparedFirst((db, p: { tokenHash: string }) =>
     .where('active', '=', 1),
 );
 
+async function renewSession(db: Db, tokenHash: string, nowMs: number): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ lastUsedAt: instant(nowMs) })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+  // The app asks about a write for up to 28 days, so receipts must stay at least that long.
+  await deleteReceiptsUntil(db, instant(nowMs - IDLE_LIMIT_MS));
+}
+
 export async function resumeSession(
   db: Db,
   token: string,
@@ -35,27 +52,25 @@ export async function resumeSession(
   if (idleMs >= IDLE_LIMIT_MS) return undefined;
   // Use is recorded daily, so that reading does not cost a write.
   if (idleMs >= DAY_MS) {
-    await db
-      .updateTable('sessions')
-      .set({ lastUsedAt: instant(nowMs) })
-      .where('tokenHash', '=', tokenHash)
-      .execute();
+    // Reading goes on while the disk is full or the database is locked. A later call tries again.
+    const renewal = renewSession(db, tokenHash, nowMs).catch(() => undefined);
+    await Promise.race([renewal, sleep(RENEWAL_WAIT_MS, undefined, { ref: false })]);
   }
-  return session;
+  return Object.assign(session, { token });
 }
 
-export async function startSession(db: Db, userId: string, nowMs: number): Promise<string> {
+export async function startSession(db: Db, user: Caller, nowMs: number): Promise<SignedIn> {
   await db
     .deleteFrom('sessions')
-    .where('userId', '=', userId)
+    .where('userId', '=', user.id)
     .where('lastUsedAt', '<=', instant(nowMs - IDLE_LIMIT_MS))
     .execute();
   const token = newToken();
   await db
     .insertInto('sessions')
-    .values({ tokenHash: digest(token), userId, lastUsedAt: instant(nowMs) })
+    .values({ tokenHash: digest(token), userId: user.id, lastUsedAt: instant(nowMs) })
     .execute();
-  return token;
+  return { token, user: await readUser(db, user) };
 }
 
 export async function endSession(db: Db, { tokenHash }: Session): Promise<void> {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { DAY_MS, MINUTE_MS } from '../services';
-import { takingTurns } from '../testing/database';
+import { breakTable, takingTurns } from '../testing/database';
 import { addOrganisation, invitationForm, PASSWORD } from '../testing/organisation';
 import { ok, outcome, outcomeOf, startServer, tally } from '../testing/server';
 
@@ -135,6 +135,48 @@ test.each([
   await fail(99);
   expect(await outcome(signIn(right, office))).toBe('429 too_many_attempts');
   expect(await outcome(signIn(right, from('192.0.2.2')))).toBe(other);
+});
+
+test('a successful sign-in clears the failures of its e-mail', async () => {
+  const { signIn, right, wrong } = await start();
+  const typo = () => signIn({ email: wrong.email, code: 'A' });
+  await tally(times(9, typo));
+  await ok(signIn(right));
+  expect(await outcome(typo())).toBe('401 bad_credentials');
+  expect(await outcome(signIn(right))).toBe('200');
+});
+
+test('at a throttled address, a right code and a first password still get someone in', async () => {
+  const { admin, signIn, device, newCode, right } = await start();
+  await tally(times(100, (index) => signIn({ email: `x${index}@example.org`, code: 'nope' })));
+  const code = await newCode(admin);
+  expect(await outcome(signIn(right))).toBe('429 too_many_attempts');
+  expect(await outcome(signIn({ email: admin.email, code: 'nope' }))).toBe('429 too_many_attempts');
+  const rescued = await device({ email: admin.email, code });
+  expect(await outcome(rescued.put('/me/password', { password: 'a new phrase' }))).toBe('204');
+});
+
+test('failures from before the clock was set back do not lengthen the wait', async () => {
+  const { server, signIn, right } = await start();
+  await tally(times(10, () => signIn({ email: right.email, code: 'A' })));
+  server.advance(-DAY_MS);
+  expect(await outcome(signIn(right))).toBe('200');
+});
+
+test('the current password is refused as the new one, and a change voids an unused code', async () => {
+  const { admin, signIn, newCode } = await start();
+  const code = await newCode(admin);
+  const change = (password) => admin.put('/me/password', { password, currentPassword: PASSWORD });
+  expect(await outcome(change(PASSWORD))).toBe('400 invalid password');
+  await ok(change('a new phrase'));
+  expect(await outcome(signIn({ email: admin.email, code }))).toBe('401 bad_credentials');
+});
+
+test('reading works when the use of a session cannot be recorded', async () => {
+  const { server, admin } = await start();
+  await breakTable(server.db, 'sessions');
+  server.advance(2 * DAY_MS);
+  expect(await outcome(admin.get('/me'))).toBe('200');
 });
 
 test('a session ends after 30 days unused, and its use is recorded at most daily', async () => {

@@ -1,7 +1,7 @@
-import { withAccountsLock } from '../db/locks';
 import type { Db } from '../db/tables';
 import { Refusal } from '../refusal';
 import { instant, MINUTE_MS, type Services } from '../services';
+import { withAccountsLock } from '../writes/locks';
 import { digest } from './secrets';
 
 const WINDOW_MS = 15 * MINUTE_MS;
@@ -30,6 +30,8 @@ async function refuseIfThrottled(db: Db, attempt: Attempt, nowMs: number): Promi
       .selectFrom('signInFailures')
       .select('at')
       .where('subjectHash', '=', subjectHash)
+      // After the clock was set back, a failure that lies ahead would make the wait that much longer.
+      .where('at', '<=', instant(nowMs))
       .orderBy('at', 'desc')
       .limit(1)
       .offset(allowed - 1)
@@ -60,7 +62,7 @@ export async function forgetFailures(db: Db, email: string): Promise<void> {
 }
 
 /**
- * Runs one guess at a secret. `examine` does the slow hashing, outside any lock. `conclude` runs
+ * Runs one guess at a password. `examine` does the slow hashing, outside any lock. `conclude` runs
  * under the accounts lock and gives undefined for a wrong guess, which is then counted. The limit
  * is checked again in between, so simultaneous guesses learn no more than guesses in turn.
  */
@@ -76,6 +78,13 @@ export async function throttled<Evidence, Result>(
     await refuseIfThrottled(db, attempt, clock());
     const result = await conclude(db, evidence);
     if (result === undefined) await recordFailure(db, attempt, clock());
+    else await forgetFailures(db, attempt.email);
     return result;
   });
+}
+
+/** Counts a guess that is already known to be wrong, or refuses it as one too many. */
+export async function countFailure(services: Services, attempt: Attempt): Promise<void> {
+  const wrong = async () => undefined;
+  await throttled(services, attempt, wrong, wrong);
 }

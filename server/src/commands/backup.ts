@@ -1,54 +1,65 @@
 import Sqlite from 'better-sqlite3';
-import { mkdtemp, open, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { sql } from 'kysely';
+import { existsSync, renameSync, statSync } from 'node:fs';
 import { dirname, join, resolve } from 'node:path';
 
-import { requireExistingDatabase, sqlitePath, type DatabaseLocation } from '../db/connection';
-import { requireDriver } from '../db/sqlite';
+import { withUnhurriedPostgres, type DatabaseLocation } from '../db/connection';
+import { refuseIfMovedToPostgres, requireSqliteFile, sqlitePath } from '../db/data-folder';
+import { holdsOrganisation, requireDriver } from '../db/sqlite';
+import type { Db } from '../db/tables';
+import { flushFolder, withDraftFolder } from './backups/drafts';
+import { Declined, failedTo } from './backups/failures';
+import { saveRows } from './backups/postgres-rows';
+import { copySnapshot, requireIntact, usingFile, writeDraft } from './backups/sqlite-file';
 
-async function sync(path: string): Promise<void> {
-  const file = await open(path, 'r+');
-  await file.sync().finally(() => file.close());
+// One stray command makes an empty database, and its copies would pass for backups for years.
+const isEmpty = (place: string) =>
+  new Declined(`The database in ${place} has no organisation. Use the server's own settings.`);
+
+async function copySqlite(dataDir: string, draft: string): Promise<void> {
+  await usingFile(new Sqlite(sqlitePath(dataDir), { fileMustExist: true }), (source) => {
+    if (!holdsOrganisation(source)) throw isEmpty(dataDir);
+    return copySnapshot(source, draft);
+  });
+  await writeDraft(draft, requireIntact);
 }
 
-// VACUUM INTO copies one snapshot, whereas the backup API starts again whenever the server writes.
-async function copyDatabase(database: Sqlite.Database, target: string): Promise<void> {
-  // Written beside the target and then renamed, so that half a copy never passes for a backup.
-  const folder = await mkdtemp(join(dirname(target), '.backup-'));
-  const draft = join(folder, 'draft');
-  try {
-    await writeFile(draft, '', { mode: 0o600 });
-    database.prepare('vacuum into ?').run(draft);
-    await sync(draft);
-    await rename(draft, target);
-  } finally {
-    await rm(folder, { recursive: true });
-  }
+async function copyPostgres(db: Db, draft: string): Promise<void> {
+  const postgres = await import('../db/postgres');
+  await db.transaction().execute(async (snapshot) => {
+    await sql`set transaction isolation level repeatable read, read only`.execute(snapshot);
+    if (!(await postgres.holdsOrganisation(snapshot))) throw isEmpty('DATABASE_URL');
+    await saveRows(snapshot, draft);
+  });
 }
 
-export async function backup(location: DatabaseLocation, file: string): Promise<string> {
-  if (location.databaseUrl) {
-    throw new Error('This command copies the embedded database. For PostgreSQL, use pg_dump.');
-  }
-  requireExistingDatabase(location);
-  const target = resolve(file);
-  const existing = await stat(target).catch(() => undefined);
-  if (existing && !(existing.isFile() && existing.size === 0)) {
-    throw new Error(`${target} already exists. Choose a new file name.`);
-  }
+function saveAs(target: string, write: (draft: string) => Promise<void>): Promise<void> {
+  return withDraftFolder(dirname(target), async (folder) => {
+    const draft = join(folder, 'backup.db');
+    await write(draft);
+    renameSync(draft, target);
+    flushFolder(dirname(target));
+  }).catch(failedTo(`write the backup to ${target}`));
+}
+
+/** Writes one SQLite file from either database, and gives the line to print. */
+export async function backup({ dataDir, databaseUrl }: DatabaseLocation, file: string) {
   requireDriver();
-  const database = new Sqlite(sqlitePath(location.dataDir), { fileMustExist: true });
-  try {
-    // One stray command makes an empty database, and its copies would pass for backups for years.
-    if (!database.prepare('select 1 from organisations').get()) {
-      throw new Error(
-        `The database in ${location.dataDir} has no organisation. Set DATA_DIR to the server's data folder.`,
-      );
-    }
-    await copyDatabase(database, target).catch((cause: Error) => {
-      throw new Error(`Cannot write the backup to ${target}: ${cause.message}`, { cause });
-    });
-  } finally {
-    database.close();
+  const target = resolve(file);
+  if (!existsSync(dirname(target))) throw new Declined(`There is no folder ${dirname(target)}.`);
+  const existing = statSync(target, { throwIfNoEntry: false });
+  if (existing && !(existing.isFile() && existing.size === 0)) {
+    throw new Declined(`${target} already exists. Choose a new file name.`);
   }
-  return target;
+
+  if (databaseUrl) {
+    await withUnhurriedPostgres({ dataDir, databaseUrl }, (db) =>
+      saveAs(target, (draft) => copyPostgres(db, draft)),
+    );
+  } else {
+    requireSqliteFile(dataDir);
+    refuseIfMovedToPostgres(dataDir);
+    await saveAs(target, (draft) => copySqlite(dataDir, draft));
+  }
+  return `Saved ${target}`;
 }

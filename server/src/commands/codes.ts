@@ -2,15 +2,11 @@ import { email } from '@employee-leave/core/schemas/fields';
 import { existsSync } from 'node:fs';
 
 import { findAccount, issueSignInCode } from '../auth/accounts';
-import {
-  openDatabase,
-  requireExistingDatabase,
-  sqlitePath,
-  type DatabaseLocation,
-} from '../db/connection';
-import { withAccountsLock } from '../db/locks';
+import { openDatabase, type DatabaseLocation } from '../db/connection';
+import { requireSqliteFile, sqlitePath } from '../db/data-folder';
 import type { Db } from '../db/tables';
-import { issueSetupCode } from '../org/setup';
+import { issueSetupCode } from '../setup/create-organisation';
+import { withAccountsLock } from '../writes/locks';
 
 async function using<T>(location: DatabaseLocation, work: (db: Db) => Promise<T>): Promise<T> {
   const db = await openDatabase(location);
@@ -29,7 +25,7 @@ export async function newSignInCode(
   location: DatabaseLocation,
   typedEmail: string,
 ): Promise<string> {
-  requireExistingDatabase(location);
+  if (!location.databaseUrl) requireSqliteFile(location.dataDir);
   return using(location, (database) =>
     withAccountsLock(database, async (db) => {
       const account = await findAccount(db, { email: email.safeParse(typedEmail).data ?? '' });

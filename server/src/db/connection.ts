@@ -1,6 +1,4 @@
-import { chmodSync, mkdirSync, readdirSync, statSync } from 'node:fs';
-import { join } from 'node:path';
-
+import { isFolderUsed, makeDataFolder, refuseIfMovedToPostgres, sqlitePath } from './data-folder';
 import { DatabaseUnavailable } from './engine';
 import { migrate, NewerDatabase } from './migrate';
 import { openSqlite, requireDriver } from './sqlite';
@@ -11,28 +9,34 @@ export interface DatabaseLocation {
   databaseUrl?: string;
 }
 
-export function sqlitePath(dataDir: string): string {
-  return join(dataDir, 'employee-leave.db');
+/** Gives a handler that rewords a failure to open, so that it names the setting to look at. */
+function blameSetting({ dataDir, databaseUrl }: DatabaseLocation) {
+  return (cause: unknown): never => {
+    if (!(cause instanceof Error) || cause instanceof NewerDatabase) throw cause;
+    const failure = databaseUrl
+      ? `${cause instanceof DatabaseUnavailable ? 'reach' : 'use'} the database in DATABASE_URL`
+      : `keep data in DATA_DIR ${dataDir}`;
+    throw new Error(`Cannot ${failure}: ${cause.message}`, { cause });
+  };
 }
 
-/** For commands that would only mislead if they made an empty database in the wrong folder. */
-export function requireExistingDatabase({ dataDir, databaseUrl }: DatabaseLocation): void {
-  if (databaseUrl) return;
+/** For work that may take far longer than any call: migrating, backing up and restoring. */
+export async function withUnhurriedPostgres<T>(
+  location: Required<DatabaseLocation>,
+  work: (db: Db) => Promise<T>,
+): Promise<T> {
+  const { openPostgres, requireUnicode } = await import('./postgres');
+  const db = openPostgres(location.databaseUrl, { timeLimits: false });
   try {
-    statSync(sqlitePath(dataDir));
-  } catch (cause) {
-    const failure =
-      (cause as NodeJS.ErrnoException).code === 'EACCES'
-        ? `This user may not read the database in ${dataDir}. Run the command as the server's user.`
-        : `There is no database in ${dataDir}. Set DATA_DIR to the server's data folder.`;
-    throw new Error(failure, { cause });
+    await requireUnicode(db).catch(blameSetting(location));
+    return await work(db);
+  } finally {
+    await db.destroy();
   }
 }
 
 async function openInFolder(dataDir: string): Promise<Db> {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  // A folder that holds other things is not ours to close.
-  if (readdirSync(dataDir).length === 0) chmodSync(dataDir, 0o700);
+  makeDataFolder(dataDir);
   const db = await openSqlite(sqlitePath(dataDir));
   await migrate(db).catch(async (error) => {
     await db.destroy();
@@ -41,29 +45,23 @@ async function openInFolder(dataDir: string): Promise<Db> {
   return db;
 }
 
-async function openAtUrl(databaseUrl: string): Promise<Db> {
-  const { openPostgres, requireUnicode } = await import('./postgres');
-  // A migration, or the wait for another process's, may take far longer than any call.
-  const unhurried = openPostgres(databaseUrl, { timeLimits: false });
-  try {
-    await requireUnicode(unhurried);
-    await migrate(unhurried);
-  } finally {
-    await unhurried.destroy();
-  }
-  return openPostgres(databaseUrl);
+async function openAtUrl(location: Required<DatabaseLocation>): Promise<Db> {
+  const { holdsOrganisation, openPostgres } = await import('./postgres');
+  await withUnhurriedPostgres(location, async (db) => {
+    if (!(await holdsOrganisation(db)) && isFolderUsed(location.dataDir)) {
+      throw new Error(
+        `The database in DATABASE_URL is empty, but DATA_DIR ${location.dataDir} holds data. To move it, run "employee-leave backup FILE" without DATABASE_URL, then "employee-leave restore FILE" with it. To start afresh, set another DATA_DIR.`,
+      );
+    }
+    await migrate(db).catch(blameSetting(location));
+  });
+  return openPostgres(location.databaseUrl);
 }
 
-/** Opens the database and brings its schema up to date. A failure names the setting to look at. */
+/** Opens the database and brings its schema up to date. */
 export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Db> {
-  if (!databaseUrl) requireDriver();
-  try {
-    return await (databaseUrl ? openAtUrl(databaseUrl) : openInFolder(dataDir));
-  } catch (cause) {
-    if (!(cause instanceof Error) || cause instanceof NewerDatabase) throw cause;
-    const failure = databaseUrl
-      ? `${cause instanceof DatabaseUnavailable ? 'reach' : 'use'} the database in DATABASE_URL`
-      : `keep data in DATA_DIR ${dataDir}`;
-    throw new Error(`Cannot ${failure}: ${cause.message}`, { cause });
-  }
+  if (databaseUrl) return openAtUrl({ dataDir, databaseUrl });
+  requireDriver();
+  refuseIfMovedToPostgres(dataDir);
+  return openInFolder(dataDir).catch(blameSetting({ dataDir }));
 }

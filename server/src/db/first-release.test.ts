@@ -1,41 +1,19 @@
-import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
-import {
-  emptyLocation,
-  openTestDatabase,
-  postgresUrl,
-  runOnPostgres,
-  temporaryFolder,
-} from '../testing/database';
+import { openTestDatabase, postgresUrl } from '../testing/database';
 import { approve, invitationForm, organisationForm } from '../testing/organisation';
 import { quartersOf } from '../testing/photos';
 import { ok, outcome, startServer } from '../testing/server';
-import { sqlitePath } from './connection';
+import { openDump } from './testing/dumps';
 import known from './testing/release-0.1.0.json';
 
-const dump = readFileSync(new URL('testing/release-0.1.0.sql', import.meta.url), 'utf8');
 const rosterRead = known.reads.find(({ url }) => url === '/admin/guard-shifts');
 
-async function openDump(edits = '') {
-  if (!postgresUrl) {
-    const dataDir = temporaryFolder();
-    new Sqlite(sqlitePath(dataDir)).exec(dump + edits).close();
-    return openTestDatabase({ dataDir });
-  }
-  const location = await emptyLocation();
-  const translated = dump
-    .replace(/ text\b/g, ' text collate "C"')
-    .replace(/ blob\b/g, ' bytea')
-    .replace(/ x'(?=[\da-f]+')/g, " '\\x");
-  await runOnPostgres(translated + edits, location.databaseUrl);
-  return openTestDatabase(location);
-}
+const openFirstRelease = (edits = '') => openDump('release-0.1.0', edits);
 
 test('what the first release stored reads back whole, and can be worked on', async () => {
-  const { client, nobody } = await startServer({ db: await openDump() });
+  const { client, nobody } = await startServer({ db: await openFirstRelease() });
   const [employee, superior] = [client(known.employeeToken), client(known.superiorToken)];
 
   for (const { token, url, body } of known.reads)
@@ -63,7 +41,7 @@ test('what the first release stored reads back whole, and can be worked on', asy
 });
 
 test('a shift from the first release stays on the roster while it runs', async () => {
-  const { client, setTime } = await startServer({ db: await openDump() });
+  const { client, setTime } = await startServer({ db: await openFirstRelease() });
   const { token, url, body } = rosterRead;
   // The first call keeps the session alive until the second.
   for (const now of ['2027-03-20T09:00:00Z', '2027-04-01T22:00:01Z']) {
@@ -73,7 +51,7 @@ test('a shift from the first release stays on the roster while it runs', async (
 });
 
 test('names, numbers and e-mails from the first release match what is typed now', async () => {
-  const db = await openDump(`
+  const db = await openFirstRelease(`
     update users set "fullName" = 'Kjær', "searchText" = 'kjær', email = 'o’neil@example.org'
       where "employeeNo" = 'E5';
     update users set email = 'mailto:user4@example.org' where "employeeNo" = 'E6';`);
@@ -97,6 +75,25 @@ test.skipIf(postgresUrl)(
         await sql`select sql from sqlite_master where sql is not null order by name`.execute(db);
       return rows.map((row) => row.sql.replace(/\s+/g, ' '));
     }
-    expect(await schemaOf(await openDump())).toEqual(await schemaOf(await openTestDatabase()));
+    expect(await schemaOf(await openFirstRelease())).toEqual(
+      await schemaOf(await openTestDatabase()),
+    );
   },
 );
+
+test('exchanges that ended before the upgrade count as seen, and open ones do not', async () => {
+  const db = await openFirstRelease(
+    `update "guardExchanges" set "lapsesAt" = '2999-01-01T00:00:00.000Z';`,
+  );
+  const { client } = await startServer({ db });
+  const [employee, superior] = [client(known.employeeToken), client(known.superiorToken)];
+  expect((await employee.read('/guard-duty')).unseen.sent).toBe(0);
+  const { items } = await superior.read('/approvals');
+  await ok(
+    approve(
+      superior,
+      items.find(({ kind }) => kind === 'exchange'),
+    ),
+  );
+  expect((await employee.read('/guard-duty')).unseen.sent).toBe(1);
+});

@@ -9,12 +9,10 @@ import {
 import { Socket } from 'node:net';
 import pg from 'pg';
 
-import { DatabaseUnavailable } from './engine';
+import { DatabaseUnavailable, WAIT_LIMIT_MS } from './engine';
 import type { Db, Tables } from './tables';
 
-// The app gives up on a call after 15 seconds, and should hear of the outage before that.
-const WAIT_LIMIT_MS = 10_000;
-const SILENCE_LIMIT_MS = 12_000;
+const SILENCE_LIMIT_MS = WAIT_LIMIT_MS + 2000;
 // Shorter than the wait, so that those queued behind a process that froze with a lock get through.
 const STALL_LIMIT_MS = 5000;
 
@@ -70,6 +68,12 @@ export async function requireUnicode(db: Db): Promise<void> {
   // SQL_ASCII stores the bytes as they come.
   if (encoding === 'UTF8' || encoding === 'SQL_ASCII') return;
   throw new Error(`its encoding is ${encoding}. Create it with the encoding UTF8.`);
+}
+
+export async function holdsOrganisation(db: Db): Promise<boolean> {
+  const table = await sql`select 1 where to_regclass('organisations') is not null`.execute(db);
+  if (table.rows.length === 0) return false;
+  return (await sql`select 1 from organisations limit 1`.execute(db)).rows.length > 0;
 }
 
 export function openPostgres(connectionString: string, { timeLimits = true } = {}): Db {

@@ -1,18 +1,10 @@
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  Kysely,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-} from 'kysely';
+import { Kysely, sql, SqliteDialect } from 'kysely';
 import { chmodSync, existsSync, writeFileSync } from 'node:fs';
-import { setTimeout as sleep } from 'node:timers/promises';
 
+import { PatientSqliteDriver } from './sqlite-driver';
 import { withStatementCache } from './statements';
 import type { Db, Tables } from './tables';
-
-const BUSY_TIMEOUT_MS = 5000;
 
 export function isSqliteUnavailable(error: unknown): boolean {
   return (
@@ -31,22 +23,19 @@ export function requireDriver(): void {
   }
 }
 
-// A deferred transaction that has read fails at once when another process writes; this one waits.
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
+export function holdsOrganisation(file: Sqlite.Database): boolean {
+  const finds = (query: string) => file.prepare(query).get() !== undefined;
+  return (
+    finds(`select 1 from sqlite_schema where name = 'organisations'`) &&
+    finds('select 1 from organisations')
+  );
 }
 
-// SQLite skips the busy timeout when two processes switch a new file to WAL together.
-async function useWriteAheadLog(file: Sqlite.Database, triesLeft = 20): Promise<void> {
-  try {
-    file.pragma('journal_mode = WAL');
-  } catch (error) {
-    if (triesLeft === 0 || !isSqliteUnavailable(error)) throw error;
-    await sleep(50);
-    await useWriteAheadLog(file, triesLeft - 1);
-  }
+export function queriesOver(file: Sqlite.Database): Db {
+  const database = withStatementCache(file);
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new PatientSqliteDriver(database);
+  return new Kysely<Tables>({ dialect });
 }
 
 export async function openSqlite(path: string): Promise<Db> {
@@ -54,15 +43,12 @@ export async function openSqlite(path: string): Promise<Db> {
   if (!existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: 0o600 });
   chmodSync(path, 0o600);
 
-  const file = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
-  await useWriteAheadLog(file);
-  file.pragma('synchronous = FULL');
-  file.pragma('foreign_keys = ON');
+  // No busy timeout, since the driver does the waiting.
+  const db = queriesOver(new Sqlite(path, { timeout: 0 }));
+  await sql`pragma journal_mode = WAL`.execute(db);
+  await sql`pragma synchronous = FULL`.execute(db);
+  await sql`pragma foreign_keys = ON`.execute(db);
   // Zeroes freed pages, so that a removed photo does not linger in the file.
-  file.pragma('secure_delete = ON');
-
-  const config = { database: withStatementCache(file) };
-  const dialect = new SqliteDialect(config);
-  dialect.createDriver = () => new ImmediateDriver(config);
-  return new Kysely<Tables>({ dialect });
+  await sql`pragma secure_delete = ON`.execute(db);
+  return db;
 }

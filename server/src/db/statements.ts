@@ -1,19 +1,20 @@
 import type Sqlite from 'better-sqlite3';
 import type { SqliteDatabase, SqliteStatement } from 'kysely';
-import { compileFunction } from 'node:vm';
 
 const MAX_CACHED_STATEMENTS = 500;
 
-// An object literal for each statement is several times faster than setting fields in a loop.
-function rowMaker(names: string[]): (values: unknown[]) => unknown {
-  const fields = names.map((name, index) => `${JSON.stringify(name)}: values[${index}]`);
-  return compileFunction(`return { ${fields.join()} }`, ['values']) as () => unknown;
-}
-
-// The driver's own row objects cost more to build than the query costs to run; arrays do not.
+/** The driver is slower at building a row's object than this is from an array of its values. */
 function readingArrays(statement: Sqlite.Statement<unknown[], unknown[]>): SqliteStatement {
-  const columns = statement.raw().columns();
-  const toRow = rowMaker(columns.map(({ name }) => name));
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const emptyRow = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  function toRow(values: unknown[]) {
+    const row = { ...emptyRow };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  }
   return {
     reader: true,
     all: (parameters) => statement.all(parameters).map(toRow),

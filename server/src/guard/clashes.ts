@@ -1,38 +1,55 @@
-import { formatDateRange } from '@employee-leave/core/format';
 import { findClash } from '@employee-leave/core/guard/clash';
+import { nameDates } from '@employee-leave/core/guard/shift-plan';
 import { canReadRecordsOf } from '@employee-leave/core/permissions';
-import { datesOfSpan, type TimeSpan } from '@employee-leave/core/zoned-time';
+import { datesOfSpan, wallTimeOf, type TimeSpan } from '@employee-leave/core/zoned-time';
 
-import type { Locked } from '../db/locks';
 import { findLiveLeave } from '../leave/requests';
 import { findUserRow } from '../people/users';
 import { notFound, refuse } from '../refusal';
+import type { Locked } from '../writes/locks';
 import { findShiftsDuring } from './shifts';
 
-interface Taking {
+interface ShiftsToTake {
   userId: string;
-  shift: TimeSpan;
+  /** Soonest first. */
+  shifts: TimeSpan[];
+  /** The shift that the user gives away in the same exchange. */
   givenAwayId?: string;
   ignoreLeave?: boolean;
 }
 
-export async function refuseClash({ db, org, actor }: Locked, taking: Taking): Promise<void> {
-  const { userId, shift, givenAwayId, ignoreLeave } = taking;
-  const dates = datesOfSpan(shift, org.timeZone);
-  const shifts = await findShiftsDuring(db, { ...shift, userIds: [userId] });
-  const leave = ignoreLeave ? [] : await findLiveLeave(db, { ...dates, userId });
+/** Refuses, naming the dates, if the user cannot take every one of these shifts. */
+export async function refuseClash({ db, org, actor }: Locked, toTake: ShiftsToTake): Promise<void> {
+  const { userId, shifts, givenAwayId, ignoreLeave } = toTake;
+  const whole = shifts.reduce(({ startsAt }, { endsAt }) => ({ startsAt, endsAt }));
+  const dates = datesOfSpan(whole, org.timeZone);
+  const own = await findShiftsDuring(db, { ...whole, userIds: [userId] });
+  const leave = ignoreLeave ? [] : await findLiveLeave(db, { ...dates, userIds: [userId] });
   const held = {
-    shifts: shifts.filter(({ id }) => id !== givenAwayId),
-    leave: leave.map((request) => ({ ...request, halfDay: request.halfDay === 1 })),
+    shifts: own.filter(({ id }) => id !== givenAwayId),
+    leave,
   };
-  const clash = findClash(shift, held, org.timeZone);
-  if (!clash) return;
+  const clashing = { shift: [] as string[], leave: [] as string[] };
+  for (const shift of shifts) {
+    const clash = findClash(shift, held, org.timeZone);
+    if (clash) clashing[clash].push(wallTimeOf(shift.startsAt, org.timeZone).date);
+  }
+  if (clashing.shift.length + clashing.leave.length === 0) return;
 
   const user = (await findUserRow(db, { id: userId, orgId: org.id })) ?? notFound('user');
   const has = user.id === actor.id ? 'You have' : `${user.fullName} has`;
-  const when = `the shift on ${formatDateRange(dates)}`;
-  if (clash === 'shift') refuse('shift_clash', `${has} another shift during ${when}`);
-  // Leave is named only to those who may read it.
-  if (canReadRecordsOf(actor, user)) refuse('shift_clash', `${has} approved leave during ${when}`);
-  refuse('shift_clash', `${user.fullName} is not available for ${when}`);
+  const reasons = {
+    shift: `${has} another shift during`,
+    // Leave is named only to those who may read it.
+    leave: canReadRecordsOf(actor, user)
+      ? `${has} approved leave during`
+      : `${user.fullName} is not available for`,
+  };
+  const sentences = (['shift', 'leave'] as const)
+    .filter((clash) => clashing[clash].length > 0)
+    .map((clash) => {
+      const noun = clashing[clash].length === 1 ? 'shift' : 'shifts';
+      return `${reasons[clash]} the ${noun} on ${nameDates(clashing[clash])}`;
+    });
+  refuse('shift_clash', sentences.join('. '));
 }

@@ -1,17 +1,11 @@
 import { hasLapsed, LAPSED_REASON } from '@employee-leave/core/guard/exchange';
 import { openExchangeStatuses } from '@employee-leave/core/guard/status';
-import type {
-  ExchangeBox,
-  GuardExchange,
-  GuardExchangePage,
-} from '@employee-leave/core/schemas/guard';
+import type { GuardExchange } from '@employee-leave/core/schemas/guard';
 import type { ExpressionBuilder } from 'kysely';
 
-import { inWindow, mapPage, toPage, windowOf, type PageQuery, type PageWindow } from '../db/keyset';
-import type { Locked } from '../db/locks';
-import { prepared, preparedFirst } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
-import { loadDirectory, type Directory } from '../people/persons';
+import type { Directory } from '../people/directory';
+import type { Locked } from '../writes/locks';
 
 export const selectExchanges = (db: Db) =>
   db
@@ -23,14 +17,15 @@ export const selectExchanges = (db: Db) =>
       'given.startsAt as givenStartsAt',
       'given.endsAt as givenEndsAt',
       'given.post as givenPost',
+      'given.deletedAt as givenDeletedAt',
       'taken.startsAt as takenStartsAt',
       'taken.endsAt as takenEndsAt',
       'taken.post as takenPost',
+      'taken.deletedAt as takenDeletedAt',
     ]);
 
-export const findExchange = preparedFirst((db, p: { id: string }) =>
-  selectExchanges(db).where('e.id', '=', p.id),
-);
+export const findExchange = (db: Db, { id }: { id: string }) =>
+  selectExchanges(db).where('e.id', '=', id).executeTakeFirst();
 
 export type StoredExchange = NonNullable<Awaited<ReturnType<typeof findExchange>>>;
 
@@ -43,12 +38,14 @@ export function shiftsOf(row: StoredExchange) {
       startsAt: row.givenStartsAt,
       endsAt: row.givenEndsAt,
       post: row.givenPost,
+      removed: row.givenDeletedAt !== null,
     },
     colleagueShift: {
       id: row.colleagueShiftId,
       startsAt: row.takenStartsAt,
       endsAt: row.takenEndsAt,
       post: row.takenPost,
+      removed: row.takenDeletedAt !== null,
     },
   };
 }
@@ -64,51 +61,27 @@ export function toExchange(row: StoredExchange, people: Directory, now: string):
   return { ...exchange, status: 'Cancelled', decisionNote: LAPSED_REASON, decidedAt: row.lapsesAt };
 }
 
-type BoxParams = PageWindow & { userId: string };
-
-const findBoxBy = (column: 'e.requesterId' | 'e.colleagueId') =>
-  prepared((db, p: BoxParams) =>
-    selectExchanges(db)
-      .where(column, '=', p.userId)
-      .$call(inWindow(p, ['e.createdAt', 'e.id'], 'desc')),
-  );
-
-const findBox = { sent: findBoxBy('e.requesterId'), received: findBoxBy('e.colleagueId') };
-
-const countUnanswered = preparedFirst((db, p: { userId: string; now: string }) =>
-  db
-    .selectFrom('guardExchanges')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where('colleagueId', '=', p.userId)
-    .where('status', '=', 'AwaitingColleague')
-    .where('lapsesAt', '>', p.now),
-);
-
-export async function listExchanges(
-  db: Db,
-  userId: string,
-  now: string,
-  query: PageQuery & { box: ExchangeBox },
-): Promise<GuardExchangePage> {
-  const rows = await findBox[query.box](db, { userId, ...windowOf(query, 'desc') });
-  const people = await loadDirectory(db, rows.flatMap(partiesTo));
-  return {
-    ...mapPage(toPage(rows, query.limit, 'createdAt'), (row) => toExchange(row, people, now)),
-    awaitingMyAnswer: (await countUnanswered(db, { userId, now }))?.count ?? 0,
-  };
-}
-
 type Exchanges = ExpressionBuilder<Tables, 'guardExchanges'>;
 
-const openAt = (now: string) => (eb: Exchanges) =>
+export const openAt = (now: string) => (eb: Exchanges) =>
   eb('status', 'in', openExchangeStatuses).and('lapsesAt', '>', now);
 
-const withShift = (shiftId: string) => (eb: Exchanges) =>
-  eb('requesterShiftId', '=', shiftId).or('colleagueShiftId', '=', shiftId);
+const withShiftIn = (ids: string[]) => (eb: Exchanges) =>
+  eb('requesterShiftId', 'in', ids).or('colleagueShiftId', 'in', ids);
 
-export async function isInOpenExchange({ db, now }: Locked, shiftId: string): Promise<boolean> {
-  const open = db.selectFrom('guardExchanges').select('id').where(openAt(now));
-  return (await open.where(withShift(shiftId)).executeTakeFirst()) !== undefined;
+/** Gives a test for whether one of these shifts is part of an open exchange. */
+export async function loadInExchange(db: Db, shifts: { id: string }[], now: string) {
+  const open =
+    shifts.length === 0
+      ? []
+      : await db
+          .selectFrom('guardExchanges')
+          .select(['requesterShiftId', 'colleagueShiftId'])
+          .where(withShiftIn(shifts.map(({ id }) => id)))
+          .where(openAt(now))
+          .execute();
+  const held = new Set(open.flatMap((row) => [row.requesterShiftId, row.colleagueShiftId]));
+  return (shift: { id: string }) => held.has(shift.id);
 }
 
 const cancelOpen = ({ db, now }: Locked, reason: string) =>
@@ -119,7 +92,7 @@ const cancelOpen = ({ db, now }: Locked, reason: string) =>
 
 export async function cancelExchangesOfShift(locked: Locked, shiftId: string): Promise<void> {
   await cancelOpen(locked, 'An administrator deleted one of the shifts')
-    .where(withShift(shiftId))
+    .where(withShiftIn([shiftId]))
     .execute();
 }
 

@@ -1,38 +1,54 @@
 import {
+  addedShifts,
   assignedShift,
   exchangeAnswer,
   exchangesQuery,
+  guardDutySummary,
   guardExchange,
   guardExchangePage,
-  guardShift,
+  listedShift,
   newGuardExchange,
   newGuardShift,
+  rosterQuery,
+  seenExchanges,
   shiftsQuery,
 } from '@employee-leave/core/schemas/guard';
 import { pageOf } from '@employee-leave/core/schemas/lists';
 
-import { withAdminLock, withOrgLock } from '../db/locks';
 import { idParams, noContent, type Api } from '../http/api';
 import { isActiveMember, mayReadRecordsOf } from '../people/users';
 import { instant, type Services } from '../services';
-import { listExchanges } from './exchanges';
-import { assignShift, deleteShift, listRoster } from './roster';
-import { listUpcomingShifts } from './shifts';
-import { answerExchange, cancelExchange, requestExchange } from './swaps';
+import { withAdminLock, withOrgLock } from '../writes/locks';
+import { answerExchange, cancelExchange, requestExchange } from './exchange-actions';
+import { countNews, listExchanges, markSeen } from './exchange-lists';
+import { assignShifts, deleteShift, listRoster } from './roster';
+import { findNextShift, listShifts } from './shifts';
 
 export function guardRoutes(api: Api, services: Services): void {
   const { db, clock } = services;
 
   api.get(
+    '/guard-duty',
+    { schema: { response: { 200: guardDutySummary } } },
+    async ({ viewer }) => {
+      const now = instant(clock());
+      const nextShift = (await findNextShift(db, viewer.id, now)) ?? null;
+      return { nextShift, ...(await countNews(db, viewer.id, now)) };
+    },
+  );
+
+  api.get(
     '/guard-shifts',
-    { schema: { querystring: shiftsQuery, response: { 200: pageOf(guardShift) } } },
+    { schema: { querystring: shiftsQuery, response: { 200: pageOf(listedShift) } } },
     async ({ viewer, query }) => {
       const { userId = viewer.id } = query;
-      const visible =
-        (await mayReadRecordsOf(db, viewer, userId)) ||
-        (await isActiveMember(db, viewer.orgId, userId));
-      if (!visible) return { items: [], nextCursor: null };
-      return listUpcomingShifts(db, userId, instant(clock()), query);
+      const mayRead = await mayReadRecordsOf(db, viewer, userId);
+      if (!mayRead && !(await isActiveMember(db, viewer.orgId, userId))) {
+        return { items: [], nextCursor: null };
+      }
+      // Colleagues see only what could be exchanged, not where someone is on duty now.
+      const withRunning = mayRead && query.include === 'running';
+      return listShifts(db, { userId, withRunning, now: instant(clock()) }, query);
     },
   );
 
@@ -52,6 +68,15 @@ export function guardRoutes(api: Api, services: Services): void {
   );
 
   api.post(
+    '/guard-exchanges/seen',
+    { schema: { body: seenExchanges, response: noContent } },
+    async ({ viewer, body }, reply) => {
+      await withOrgLock(services, viewer, (locked) => markSeen(locked, body.ids));
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
     '/guard-exchanges/:id/respond',
     { schema: { params: idParams, body: exchangeAnswer, response: { 200: guardExchange } } },
     ({ viewer, params, body }) =>
@@ -67,15 +92,20 @@ export function guardRoutes(api: Api, services: Services): void {
 
   api.get(
     '/admin/guard-shifts',
-    { schema: { querystring: shiftsQuery, response: { 200: pageOf(assignedShift) } } },
-    ({ viewer, query }) => listRoster(db, viewer.orgId, instant(clock()), query),
+    { schema: { querystring: rosterQuery, response: { 200: pageOf(assignedShift) } } },
+    ({ viewer, query }) =>
+      listRoster(
+        db,
+        { orgId: viewer.orgId, timeZone: viewer.timeZone, now: instant(clock()) },
+        query,
+      ),
   );
 
   api.post(
     '/admin/guard-shifts',
-    { schema: { body: newGuardShift, response: { 201: assignedShift } } },
+    { schema: { body: newGuardShift, response: { 201: addedShifts } } },
     async ({ viewer, body }, reply) => {
-      const shift = await withAdminLock(services, viewer, (locked) => assignShift(locked, body));
+      const shift = await withAdminLock(services, viewer, (locked) => assignShifts(locked, body));
       return reply.code(201).send(shift);
     },
   );

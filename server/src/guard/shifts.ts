@@ -1,46 +1,61 @@
-import type { GuardShift } from '@employee-leave/core/schemas/guard';
+import type { ListedShift } from '@employee-leave/core/schemas/guard';
 import type { Page } from '@employee-leave/core/schemas/lists';
 import type { TimeSpan } from '@employee-leave/core/zoned-time';
 
-import { inWindow, toPage, windowOf, type PageQuery, type PageWindow } from '../db/keyset';
-import { isIn, prepared, preparedFirst } from '../db/prepared';
+import { inWindow, mapPage, toPage, windowOf, type PageQuery } from '../db/keyset';
 import type { Db } from '../db/tables';
+import { loadInExchange } from './exchanges';
 
-export const selectShifts = (db: Db) =>
+const selectShifts = (db: Db) =>
   db
     .selectFrom('guardShifts')
     .select(['id', 'orgId', 'userId', 'startsAt', 'endsAt', 'post'])
     .where('deletedAt', 'is', null);
 
-export const findShift = preparedFirst((db, p: { id: string; orgId: string }) =>
-  selectShifts(db).where('id', '=', p.id).where('orgId', '=', p.orgId),
-);
+/** Running and upcoming shifts. */
+export const selectShiftsNotOver = (db: Db, now: string) =>
+  selectShifts(db).where('endsAt', '>', now);
 
-export const findShiftsDuring = prepared((db, p: TimeSpan & { userIds: string[] }) =>
-  selectShifts(db)
-    .where(isIn(db, 'userId', p.userIds))
-    .where('endsAt', '>', p.startsAt)
-    .where('startsAt', '<', p.endsAt)
-    .orderBy('startsAt'),
-);
+export const findShift = (db: Db, { id, orgId }: { id: string; orgId: string }) =>
+  selectShifts(db).where('id', '=', id).where('orgId', '=', orgId).executeTakeFirst();
 
-const findUpcoming = prepared((db, p: PageWindow & { userId: string; now: string }) =>
-  selectShifts(db)
-    .where('userId', '=', p.userId)
-    // Implied by the next line, but it lets the index skip the past.
-    .where('endsAt', '>', p.now)
-    .where('startsAt', '>', p.now)
-    .$call(inWindow(p, ['startsAt', 'id'])),
-);
+export const findShiftsDuring = (db: Db, span: TimeSpan & { userIds: string[] }) =>
+  selectShiftsNotOver(db, span.startsAt)
+    .where('userId', 'in', span.userIds)
+    .where('startsAt', '<', span.endsAt)
+    .orderBy('startsAt')
+    .execute();
 
-export async function listUpcomingShifts(
+/** One person's shifts never overlap, so the first to end is the first to start. */
+export const findNextShift = (db: Db, userId: string, now: string) =>
+  selectShiftsNotOver(db, now)
+    .where('userId', '=', userId)
+    .orderBy('endsAt')
+    .limit(1)
+    .executeTakeFirst();
+
+export async function countShiftsNotOver(db: Db, userId: string, now: string): Promise<number> {
+  const { count } = await selectShiftsNotOver(db, now)
+    .where('userId', '=', userId)
+    .clearSelect()
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export async function listShifts(
   db: Db,
-  userId: string,
-  now: string,
+  { userId, withRunning, now }: { userId: string; withRunning: boolean; now: string },
   query: PageQuery,
-): Promise<Page<GuardShift>> {
-  const rows = await findUpcoming(db, { userId, now, ...windowOf(query) });
-  return toPage(rows, query.limit, 'startsAt');
+): Promise<Page<ListedShift>> {
+  const rows = await selectShiftsNotOver(db, now)
+    .where('userId', '=', userId)
+    .$if(!withRunning, (shifts) => shifts.where('startsAt', '>', now))
+    .$call(inWindow(windowOf(query), ['startsAt', 'id']))
+    .execute();
+  const isInExchange = await loadInExchange(db, rows, now);
+  const page = toPage(rows, query.limit, 'startsAt');
+  return mapPage(page, (shift) => ({ ...shift, inExchange: isInExchange(shift) }));
 }
 
 export async function setShiftOwner(db: Db, id: string, userId: string): Promise<void> {

@@ -32,12 +32,25 @@ test('closing answers the call in flight and waits for no unused connection', as
   await once(server.app.server, 'request');
 
   const closed = vi.fn();
-  void drain().then(closed);
+  void drain(60_000).then(closed);
   expect(await text(unused)).toBe('');
   expect(closed).not.toHaveBeenCalled();
   busy.write(body);
   await vi.waitFor(() => expect(closed).toHaveBeenCalled(), { timeout: 30_000 });
   expect(await text(busy)).toMatch(/^HTTP\/1.1 200 .*"fullName":"Late"/s);
+});
+
+test('closing cuts off an upload that has stalled', async () => {
+  const { server, drain, open } = await listen();
+  const { admin } = await addOrganisation(server);
+  const stalled = await open();
+  stalled.write(
+    `POST /me/photo HTTP/1.1\r\nHost: test\r\nAuthorization: Bearer ${admin.token}\r\n` +
+      'Content-Type: multipart/form-data; boundary=x\r\nContent-Length: 9000\r\n\r\n--x\r\n',
+  );
+  await once(server.app.server, 'request');
+  await drain(0);
+  expect(await text(stalled)).toBe('');
 });
 
 test('what is not HTTP is answered in the error shape', async () => {

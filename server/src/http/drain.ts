@@ -4,11 +4,11 @@ import type { Socket } from 'node:net';
 const SWEEP_MS = 50;
 
 /**
- * Gives a function that closes the app as soon as its calls in flight are answered. On its own,
- * Node also waits for connections that are kept alive after such a call, and for those that a
- * browser opened ahead of need and never used.
+ * Gives a function that closes the app as soon as its calls in flight are answered, and cuts off
+ * those that outlast `graceMs`, such as a stalled upload. On its own, Node also waits for
+ * connections that are kept alive after a call, and for those that a browser opened and never used.
  */
-export function drainer(app: FastifyInstance): () => Promise<void> {
+export function drainer(app: FastifyInstance): (graceMs: number) => Promise<void> {
   const sockets = new Set<Socket>();
   app.server.on('connection', (socket: Socket) => {
     sockets.add(socket);
@@ -20,8 +20,14 @@ export function drainer(app: FastifyInstance): () => Promise<void> {
     for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
   }
 
-  return async () => {
-    const timer = setInterval(sweep, SWEEP_MS);
-    await app.close().finally(() => clearInterval(timer));
+  return async (graceMs) => {
+    const sweeping = setInterval(sweep, SWEEP_MS);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), graceMs);
+    try {
+      await app.close();
+    } finally {
+      clearInterval(sweeping);
+      clearTimeout(deadline);
+    }
   };
 }

@@ -1,5 +1,6 @@
 import { problemStatus, type Problem } from '@employee-leave/core/problem';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isResponseSerializationError } from 'fastify-type-provider-zod';
 import type { Socket } from 'node:net';
 
 import { DatabaseUnavailable } from '../db/engine';
@@ -32,6 +33,10 @@ function problemOf(error: FastifyError): Problem {
 // An error's message can quote what a user typed, so the log gets its kind and place alone.
 function describe(error: FastifyError): string {
   if (error instanceof DatabaseUnavailable) return `database unavailable (${error.message})`;
+  if (isResponseSerializationError(error)) {
+    const fields = error.cause.issues.map(({ path }) => path.join('.'));
+    return `its answer does not fit the schema at ${fields.slice(0, 5).join(', ')}`;
+  }
   const frames = (error.stack ?? '').replace(error.message, '').match(/^ +at .*/gm) ?? [];
   return [`${error.name} ${error.code ?? ''}`.trim(), ...frames].join('\n');
 }

@@ -85,3 +85,12 @@ test('a failure is logged by route and place, without what was sent', async () =
   expect(lines).toEqual([expect.stringMatching(/^POST \/leave-requests failed: .*\n +at /)]);
   for (const secret of ['Private', employee.token]) expect(lines[0]).not.toContain(secret);
 });
+
+test('an answer that does not fit its schema is a logged failure, never a changed value', async () => {
+  const lines = [];
+  const server = await startServer({ log: (line) => lines.push(line) });
+  const { employee } = await startTeam({}, server);
+  await sql`update users set role = 'stranger'`.execute(server.db);
+  expect(await outcome(employee.get('/me'))).toBe('500 internal');
+  expect(lines).toEqual(['GET /me failed: its answer does not fit the schema at role']);
+});

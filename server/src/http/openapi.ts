@@ -11,6 +11,10 @@ const problem = z
     code: z.enum(Object.keys(problemStatus)),
     message: z.string().describe('Fit to show to the user'),
     field: z.string().optional().describe('The dotted path of the field at fault'),
+    readings: z
+      .array(z.string())
+      .optional()
+      .describe('The phone numbers that may have been meant, in E.164'),
   })
   .describe('A refusal or failure');
 

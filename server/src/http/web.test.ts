@@ -74,3 +74,16 @@ test('the service worker may control /app, and the page loads over plain HTTP', 
   expect(policy).toContain("default-src 'self';");
   expect(policy).not.toMatch(/upgrade-insecure-requests|https:|unsafe-eval/);
 });
+
+test("the API's answers carry few headers, and can never run as a page", async () => {
+  const get = await start();
+  for (const url of ['/health', '/approvals', '/nowhere']) {
+    const { headers } = await get(url);
+    expect(headers).toMatchObject({
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'x-content-type-options': 'nosniff',
+    });
+    expect(JSON.stringify(headers).length).toBeLessThan(400);
+  }
+  expect((await get('/app?a=1')).headers['x-frame-options']).toBe('DENY');
+});

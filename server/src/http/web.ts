@@ -3,32 +3,42 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import helmet from 'helmet';
 import { extname } from 'node:path';
 
+const webAddress = /^\/app($|[/?])/;
 const hashedFolders = /^(_expo\/static|assets)\//;
 
-/** The web build needs inline styles, and reads picked photos through blob: and data: addresses. */
-export function setSecurityHeaders(app: FastifyInstance): void {
-  // Made once here; Fastify's plugin would work the policy out again for every call.
-  const setHeaders = helmet({
-    contentSecurityPolicy: {
-      // The defaults include upgrade-insecure-requests, which breaks plain HTTP on a local network.
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        connectSrc: ["'self'", 'blob:', 'data:'],
-        objectSrc: ["'none'"],
-        baseUri: ["'self'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'none'"],
-      },
+// What matters for an answer that is no page. The full set would outweigh most bodies.
+const dataHeaders = {
+  'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
+// The web build needs inline styles, and reads picked photos through blob: and data: addresses.
+const setPageHeaders = helmet({
+  contentSecurityPolicy: {
+    // The defaults include upgrade-insecure-requests, which breaks plain HTTP on a local network.
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      imgSrc: ["'self'", 'blob:', 'data:'],
+      connectSrc: ["'self'", 'blob:', 'data:'],
+      objectSrc: ["'none'"],
+      baseUri: ["'self'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
     },
-    frameguard: { action: 'deny' },
-    hsts: { includeSubDomains: false },
+  },
+  frameguard: { action: 'deny' },
+  hsts: { includeSubDomains: false },
+});
+
+export function setSecurityHeaders(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, reply, done) => {
+    if (webAddress.test(request.url)) return setPageHeaders(request.raw, reply.raw, () => done());
+    reply.headers(dataHeaders);
+    done();
   });
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
 }
 
 function sendWebFile(reply: FastifyReply, path: string): FastifyReply {

@@ -1,59 +1,76 @@
-import type { LeaveAllowance } from '@employee-leave/core/schemas/allowance';
+import { toTenths } from '@employee-leave/core/leave/days';
+import { entitlement, ownAllowance } from '@employee-leave/core/leave/ledger';
+import { deriveAllowance } from '@employee-leave/core/leave/statement';
+import type { AllowanceInput, LeaveAllowance } from '@employee-leave/core/schemas/allowance';
 import type { Page } from '@employee-leave/core/schemas/lists';
 import type { AllowanceHolder } from '@employee-leave/core/schemas/people';
-import { sql } from 'kysely';
 
-import { toDays, toHalves } from '../db/columns';
 import { mapPage, toPage, type PageQuery } from '../db/keyset';
-import type { Locked } from '../db/locks';
 import type { Db } from '../db/tables';
-import { selectActivePeople, toPerson } from '../people/persons';
+import { selectActivePeople, toPerson } from '../people/directory';
+import type { Locked } from '../writes/locks';
+import { logChange } from './allowance-changes';
+import { loadLedgers, orgToday, readLedger, type OrgToday } from './balances';
+
+interface AllowanceKey {
+  userId: string;
+  year: number;
+}
 
 export async function listAllowances(
   db: Db,
-  orgId: string,
+  org: OrgToday,
   query: PageQuery & { q?: string; year: number },
 ): Promise<Page<AllowanceHolder>> {
-  const rows = await selectActivePeople(db, orgId, query)
-    .leftJoin('allowances', (join) => join.onRef('userId', '=', 'id').on('year', '=', query.year))
-    .select(['entitledHalves', 'carriedHalves'])
-    .execute();
-  return mapPage(toPage(rows, query.limit, 'sortName'), (row) => ({
-    ...toPerson(row),
-    allowance:
-      row.entitledHalves === null || row.carriedHalves === null
-        ? null
-        : { entitledDays: toDays(row.entitledHalves), carriedDays: toDays(row.carriedHalves) },
-  }));
+  const { year, limit } = query;
+  const page = toPage(await selectActivePeople(db, org.orgId, query).execute(), limit, 'sortName');
+  const userIds = page.items.map(({ id }) => id);
+  const ledgerOf = await loadLedgers(db, { ...org, userIds, years: [year - 1, year] });
+  return mapPage(page, (row) => {
+    const ledger = ledgerOf(row.id);
+    const hasAllowance = ledger.allowances.some((allowance) => allowance.year <= year);
+    const allowance = hasAllowance ? { userId: row.id, ...deriveAllowance(ledger, year) } : null;
+    return { ...toPerson(row), allowance };
+  });
 }
 
-export async function setAllowance(db: Db, allowance: LeaveAllowance): Promise<void> {
-  const halves = {
-    entitledHalves: toHalves(allowance.entitledDays),
-    carriedHalves: toHalves(allowance.carriedDays),
-  };
-  await db
-    .insertInto('allowances')
-    .values({ userId: allowance.userId, year: allowance.year, ...halves })
-    .onConflict((conflict) => conflict.columns(['userId', 'year']).doUpdateSet(halves))
-    .execute();
+export async function readAllowance(
+  db: Db,
+  org: OrgToday,
+  { userId, year }: AllowanceKey,
+): Promise<LeaveAllowance> {
+  return { userId, ...deriveAllowance(await readLedger(db, org, userId, [year - 1, year]), year) };
 }
 
-/** Gives active users without an allowance for the next year this year's entitled days. */
-export async function copyAllowances({ db, org }: Locked, fromYear: number): Promise<number> {
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('allowances')
-    .columns(['userId', 'year', 'entitledHalves', 'carriedHalves'])
-    .expression(
-      db
-        .selectFrom('allowances')
-        .innerJoin('users', 'users.id', 'allowances.userId')
-        .select(['userId', sql`year + 1`.as('next'), 'entitledHalves', sql`0`.as('carried')])
-        .where('orgId', '=', org.id)
-        .where('active', '=', 1)
-        .where('year', '=', fromYear),
-    )
-    .onConflict((conflict) => conflict.columns(['userId', 'year']).doNothing())
-    .executeTakeFirstOrThrow();
-  return Number(numInsertedOrUpdatedRows);
+const columnOf = [
+  ['entitledDays', 'entitledTenths'],
+  ['laterYearsDays', 'laterYearsTenths'],
+  ['carriedDays', 'carriedTenths'],
+] as const;
+
+/** Stores and logs the figures that are given and differ. The others stay as they are. */
+export async function setAllowance(
+  locked: Locked,
+  { userId, year }: AllowanceKey,
+  input: AllowanceInput,
+): Promise<void> {
+  const ledger = await readLedger(locked.db, orgToday(locked), userId, [year]);
+  const inForce = entitlement(ledger, year);
+  for (const [field, column] of columnOf) {
+    const days = input[field];
+    if (days === undefined) continue;
+    const stored = ownAllowance(ledger, year)?.[column] ?? null;
+    const tenths = days === null ? null : toTenths(days);
+    if (tenths === stored) continue;
+
+    await locked.db
+      .insertInto('allowances')
+      .values({ userId, year, [column]: tenths })
+      .onConflict((row) => row.columns(['userId', 'year']).doUpdateSet({ [column]: tenths }))
+      .execute();
+    // Entitled days that came from an earlier year are what the person had until now.
+    const before = field === 'entitledDays' && inForce.fromYear !== null ? inForce.tenths : stored;
+    const note = input.note || null;
+    await logChange(locked, { userId, year, field, fromTenths: before, toTenths: tenths, note });
+  }
 }

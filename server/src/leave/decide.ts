@@ -1,49 +1,41 @@
 import { yearOf } from '@employee-leave/core/calendar-date';
 import { checkDecisionNote } from '@employee-leave/core/decision';
 import { checkBalanceToApprove } from '@employee-leave/core/leave/balance';
+import { fromTenths } from '@employee-leave/core/leave/days';
 import { nextLeaveStatus } from '@employee-leave/core/leave/status';
-import { canDecideFor, canReadRecordsOf, type Viewer } from '@employee-leave/core/permissions';
+import { canDecideFor } from '@employee-leave/core/permissions';
 import type { Decision } from '@employee-leave/core/schemas/approvals';
 import type { LeaveRequestDetail } from '@employee-leave/core/schemas/leave';
 
-import { toDays } from '../db/columns';
-import type { Locked } from '../db/locks';
-import { prepared } from '../db/prepared';
-import { notFound, refuse, refuseIf, valueOf } from '../refusal';
-import { readBalance } from './balances';
+import { refuse, refuseIf, valueOf } from '../refusal';
+import type { Locked } from '../writes/locks';
+import { orgToday, readBalance } from './balances';
 import { toDetail } from './detail';
-import { findRequest, type FoundRequest, type StoredRequest } from './requests';
+import { findReadable, readableBy, type FoundRequest, type StoredRequest } from './requests';
 
-type Ending = Pick<StoredRequest, 'status' | 'approverId' | 'decisionNote'>;
+type FinalState = Pick<StoredRequest, 'status' | 'approverId' | 'decisionNote' | 'unseen'>;
 
-const storeEnding = prepared((db, p: StoredRequest) =>
-  db
-    .updateTable('leaveRequests')
-    .set({
-      status: p.status,
-      approverId: p.approverId,
-      decisionNote: p.decisionNote,
-      decidedAt: p.decidedAt,
-    })
-    .where('id', '=', p.id),
-);
-
-async function end({ db, now }: Locked, request: StoredRequest, ending: Ending) {
-  const ended = { ...request, ...ending, decidedAt: now };
-  await storeEnding(db, ended);
-  return toDetail(db, ended);
-}
-
-export function readableBy(viewer: Viewer, found: FoundRequest | undefined): FoundRequest {
-  return found && canReadRecordsOf(viewer, found.owner) ? found : notFound('request');
+async function storeFinalState(
+  { db, actor, now }: Locked,
+  { request, owner }: FoundRequest,
+  finalState: FinalState,
+) {
+  const changes = { ...finalState, decidedAt: now };
+  await db.updateTable('leaveRequests').set(changes).where('id', '=', request.id).execute();
+  return toDetail(db, actor, { request: { ...request, ...changes }, owner });
 }
 
 export async function cancelLeave(locked: Locked, id: string): Promise<LeaveRequestDetail> {
   const { db, actor } = locked;
-  const { request } = readableBy(actor, await findRequest(db, id));
-  if (request.userId !== actor.id) refuse('forbidden', 'Only the requester can cancel a request');
-  const status = valueOf(nextLeaveStatus(request.status, 'cancel'));
-  return end(locked, request, { status, approverId: null, decisionNote: null });
+  const found = await findReadable(db, actor, id);
+  if (found.owner.id !== actor.id) refuse('forbidden', 'Only the requester can cancel a request');
+  const status = valueOf(nextLeaveStatus(found.request.status, 'cancel'));
+  return storeFinalState(locked, found, {
+    status,
+    approverId: null,
+    decisionNote: null,
+    unseen: 0,
+  });
 }
 
 export async function decideLeave(
@@ -59,12 +51,9 @@ export async function decideLeave(
   const status = valueOf(nextLeaveStatus(request.status, decision.approve ? 'approve' : 'reject'));
   refuseIf(checkDecisionNote(decision));
   if (decision.approve && request.deductsAnnual) {
-    const balance = await readBalance(db, owner.id, yearOf(request.startDate));
-    refuseIf(checkBalanceToApprove(toDays(request.halves), balance));
+    const balance = await readBalance(db, orgToday(locked), owner.id, yearOf(request.startDate));
+    refuseIf(checkBalanceToApprove(fromTenths(request.tenths), balance));
   }
-  return end(locked, request, {
-    status,
-    approverId: actor.id,
-    decisionNote: decision.note || null,
-  });
+  const decisionNote = decision.note || null;
+  return storeFinalState(locked, found, { status, approverId: actor.id, decisionNote, unseen: 1 });
 }

@@ -1,70 +1,102 @@
+import { chargedDates } from '@employee-leave/core/leave/day-marks';
+import { fromTenths } from '@employee-leave/core/leave/days';
+import { canManageLeaveOf, type Viewer } from '@employee-leave/core/permissions';
 import type {
   LeaveRequestDetail,
   LinkedPart,
   TimelineEvent,
 } from '@employee-leave/core/schemas/leave';
 
-import { toDays } from '../db/columns';
-import { isIn, prepared } from '../db/prepared';
-import type { Db, RecountRow } from '../db/tables';
-import { loadDirectory, type Directory } from '../people/persons';
-import { toLeaveRequest, type StoredRequest } from './requests';
+import type { Db, LeaveEventRow } from '../db/tables';
+import { loadDirectory, type Directory } from '../people/directory';
+import {
+  findSuperiorName,
+  toLeaveRequest,
+  type FoundRequest,
+  type StoredRequest,
+} from './requests';
 
-const findParts = prepared((db, p: { splitIds: string[] }) =>
+const findParts = (db: Db, splitIds: string[]) =>
   db
     .selectFrom('leaveRequests')
-    .select(['id', 'splitId', 'startDate', 'endDate', 'halves', 'status'])
-    .where(isIn(db, 'splitId', p.splitIds))
-    .where('splitId', 'is not', null)
-    .orderBy('startDate'),
-);
-
-const findRecounts = prepared((db, p: { id: string }) =>
-  db.selectFrom('recounts').selectAll().where('requestId', '=', p.id).orderBy('at').orderBy('id'),
-);
+    .select(['id', 'splitId', 'startDate', 'endDate', 'tenths', 'status', 'givenBack'])
+    .where('splitId', 'in', splitIds)
+    .orderBy('startDate')
+    .execute();
 
 /** Loads, in one query, the other parts of those requests that were split at New Year. */
 export async function loadOtherParts(db: Db, requests: StoredRequest[]) {
   const splitIds = requests.map(({ splitId }) => splitId).filter((id) => id !== null);
-  const parts = splitIds.length > 0 ? await findParts(db, { splitIds }) : [];
+  const parts = splitIds.length > 0 ? await findParts(db, splitIds) : [];
   return (request: StoredRequest): LinkedPart[] =>
     parts
       .filter((part) => part.splitId === request.splitId && part.id !== request.id)
-      .map((part) => ({ ...part, days: toDays(part.halves) }));
+      .map(({ id, startDate, endDate, tenths, status, givenBack }) => {
+        return {
+          id,
+          startDate,
+          endDate,
+          days: fromTenths(tenths),
+          status,
+          givenBack: givenBack === 1,
+        };
+      });
 }
 
 const endings = { Approved: 'approved', Rejected: 'rejected', Cancelled: 'cancelled' } as const;
 
 // Submitting and deciding each happen once, so the request's own columns record them.
-function timelineOf(request: StoredRequest, recounts: RecountRow[], people: Directory) {
-  const event = (kind: TimelineEvent['kind'], at: string, by: string, note: string | null) => ({
-    kind,
-    at,
-    actorName: people.person(by).fullName,
-    note,
-  });
-  const recountsWhile = (status: RecountRow['status']) =>
-    recounts
-      .filter((recount) => recount.status === status)
-      .map(({ at, actorId, note }) => event('recounted', at, actorId, note));
+function timelineOf(request: StoredRequest, events: LeaveEventRow[], people: Directory) {
+  const { status, userId, recordedById, approverId, submittedAt, decidedAt } = request;
+  const line = (kind: TimelineEvent['kind'], at: string, by: string, note: string | null) => {
+    return { kind, at, actorName: people.person(by).fullName, note, summary: null };
+  };
+  const eventsWhile = (then: LeaveEventRow['status']) =>
+    events
+      .filter((event) => event.status === then)
+      .map(({ kind, at, actorId, note, summary }) => ({
+        ...line(kind, at, actorId, note),
+        summary,
+      }));
 
-  const { status, userId, approverId, submittedAt, decidedAt, decisionNote } = request;
-  const events = [event('submitted', submittedAt, userId, null), ...recountsWhile('Pending')];
-  if (status !== 'Pending' && decidedAt) {
-    events.push(event(endings[status], decidedAt, approverId ?? userId, decisionNote));
-  }
-  return [...events, ...recountsWhile('Approved')];
+  const first = line(
+    recordedById ? 'recorded' : 'submitted',
+    submittedAt,
+    recordedById ?? userId,
+    null,
+  );
+  const ending =
+    status !== 'Pending' && decidedAt
+      ? [line(endings[status], decidedAt, approverId ?? userId, request.decisionNote)]
+      : [];
+  return [first, ...eventsWhile('Pending'), ...ending, ...eventsWhile('Approved')];
 }
 
-export async function toDetail(db: Db, request: StoredRequest): Promise<LeaveRequestDetail> {
-  const { userId, approverId, handoverUserId } = request;
-  const recounts = await findRecounts(db, request);
-  const actorIds = recounts.map(({ actorId }) => actorId);
-  const people = await loadDirectory(db, [userId, approverId, handoverUserId, ...actorIds]);
+export async function toDetail(
+  db: Db,
+  viewer: Viewer,
+  { request, owner }: FoundRequest,
+): Promise<LeaveRequestDetail> {
+  const { id, userId, approverId, handoverUserId, recordedById } = request;
+  const events = await db
+    .selectFrom('leaveEvents')
+    .selectAll()
+    .where('requestId', '=', id)
+    .orderBy('at')
+    .orderBy('id')
+    .execute();
+  const actorIds = [approverId, recordedById, ...events.map(({ actorId }) => actorId)];
+  const people = await loadDirectory(db, [userId, handoverUserId, ...actorIds]);
   const otherPartsOf = await loadOtherParts(db, [request]);
-  return Object.assign(toLeaveRequest(request), {
+  const hasDatesToGiveBack = request.status === 'Approved' && !request.givenBack;
+  return {
+    ...toLeaveRequest(request, viewer.id),
+    ownerName: people.person(userId).fullName,
+    superiorName: await findSuperiorName(db, userId),
+    canGiveBack: hasDatesToGiveBack && canManageLeaveOf(viewer, owner),
+    chargedDates: chargedDates(request),
     handover: handoverUserId === null ? null : people.person(handoverUserId),
-    timeline: timelineOf(request, recounts, people),
+    timeline: timelineOf(request, events, people),
     otherParts: otherPartsOf(request),
-  });
+  };
 }

@@ -1,104 +1,135 @@
+import { yearOf } from '@employee-leave/core/calendar-date';
 import { noApprover } from '@employee-leave/core/decision';
-import { checkBalanceToSubmit } from '@employee-leave/core/leave/balance';
+import { checkLedgerToSubmit } from '@employee-leave/core/leave/balance';
+import { markDays } from '@employee-leave/core/leave/day-marks';
+import { toTenths } from '@employee-leave/core/leave/days';
 import { checkOverlap } from '@employee-leave/core/leave/overlap';
-import { planLeave, type LeavePart } from '@employee-leave/core/leave/plan';
-import type { LeaveRequest, NewLeaveRequest } from '@employee-leave/core/schemas/leave';
-import { dateInZone } from '@employee-leave/core/zoned-time';
+import { planLeave } from '@employee-leave/core/leave/plan';
+import { canDecideFor, canReadRecordsOf } from '@employee-leave/core/permissions';
+import type { NewLeaveRequest, SubmittedLeave } from '@employee-leave/core/schemas/leave';
+import { hash } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 
-import { digest } from '../auth/secrets';
-import { toFlag, toHalves, toWeekendDays } from '../db/columns';
-import type { Locked } from '../db/locks';
-import { prepared } from '../db/prepared';
+import { toFlag, toWorkWeek } from '../db/columns';
+import type { UserRow } from '../db/tables';
 import { holidayDates } from '../org/holidays';
-import { isActiveMember } from '../people/users';
-import { Refusal, refuse, refuseIf, valueOf } from '../refusal';
-import { readBalance } from './balances';
-import { findLiveLeave, selectRequests, toLeaveRequest } from './requests';
-import { findLeaveType } from './types';
+import { findUserRow, isActiveMember } from '../people/users';
+import { notFound, Refusal, refuse, refuseIf, valueOf } from '../refusal';
+import type { Locked } from '../writes/locks';
+import { wasSubmittedUnder } from '../writes/receipts';
+import { orgToday, readLedger } from './balances';
+import { findLeaveType } from './leave-types';
+import { findLiveLeave, findSuperiorName, selectRequests, toLeaveRequest } from './requests';
 
-const findByKey = prepared((db, p: { userId: string; idempotencyKey: string }) =>
-  selectRequests(db)
+/** Stored keys never expire, so an ordinary request must keep the hash that it has always had. */
+function hashOf(input: NewLeaveRequest, recordedForId: string | undefined): string {
+  const { leaveTypeId, startDate, endDate, halfDay, reason, handoverUserId } = input;
+  const fields = { leaveTypeId, startDate, endDate, halfDay, reason, handoverUserId };
+  return hash('sha256', JSON.stringify({ ...fields, userId: recordedForId }), 'base64url');
+}
+
+/** What the caller has already stored under this key, as it is now. */
+async function findSentBefore({ db, actor }: Locked, key: string, bodyHash: string) {
+  const earlier = await selectRequests(db)
     .select('r.bodyHash')
-    .where('r.userId', '=', p.userId)
-    .where('r.idempotencyKey', '=', p.idempotencyKey),
-);
+    .where(wasSubmittedUnder({ ownerId: actor.id, key }))
+    .orderBy('r.year')
+    .execute();
+  if (earlier.some((request) => request.bodyHash !== bodyHash)) {
+    refuse('duplicate', 'This request was already sent with other details. Check your history');
+  }
+  return earlier;
+}
 
-async function checkPeople({ db, org, actor }: Locked, handoverUserId: string | null) {
-  if (!(await isActiveMember(db, org.id, actor.superiorId))) throw new Refusal(noApprover);
+async function checkHandover({ db, org }: Locked, owner: UserRow, handoverUserId: string | null) {
   if (handoverUserId === null) return;
-  if (handoverUserId === actor.id || !(await isActiveMember(db, org.id, handoverUserId))) {
+  if (handoverUserId === owner.id || !(await isActiveMember(db, org.id, handoverUserId))) {
     refuse('invalid', 'Choose an active colleague for the handover', 'handoverUserId');
   }
 }
 
-async function planParts(
-  { db, org, actor, now }: Locked,
-  input: NewLeaveRequest,
-  deductsAnnual: boolean,
-): Promise<LeavePart[]> {
-  const parts = valueOf(
-    planLeave(input, {
-      deductsAnnual,
-      today: dateInZone(Date.parse(now), org.timeZone),
-      weekendDays: toWeekendDays(org.weekendDays),
-      holidays: await holidayDates(db, org.id, input),
-    }),
-  );
-  refuseIf(checkOverlap(parts, await findLiveLeave(db, { ...input, userId: actor.id })));
+/** Checks the leave against every rule, and gives the columns that count each year's part. */
+async function planParts(locked: Locked, owner: UserRow, input: NewLeaveRequest) {
+  const { db, org, actor } = locked;
+  if (!owner.active) refuse('invalid', `${owner.fullName} is deactivated`, 'userId');
+  const superiorName = await findSuperiorName(db, owner.id);
+  if (superiorName === null) throw new Refusal(noApprover);
+  await checkHandover(locked, owner, input.handoverUserId);
+  const type = await findLeaveType(db, org.id, input.leaveTypeId);
+  if (!type?.active) refuse('invalid', 'This leave type is not available', 'leaveTypeId');
+
+  const week = {
+    weekendDays: owner.weekendDays ?? org.weekendDays,
+    worksHolidays: owner.worksHolidays,
+  };
+  const calendar = { ...toWorkWeek(week), holidays: await holidayDates(db, org.id, input) };
+  const { deductsAnnual } = type;
+  const { today } = orgToday(locked);
+  const recorded = owner.id !== actor.id;
+  const parts = valueOf(planLeave(input, { ...calendar, deductsAnnual, today, recorded }));
+
+  const ownerName = recorded ? owner.fullName : undefined;
+  const held = await findLiveLeave(db, { ...input, userIds: [owner.id] });
+  refuseIf(checkOverlap(parts, held, { ownerName, superiorName }));
   if (deductsAnnual) {
-    for (const part of parts) {
-      refuseIf(checkBalanceToSubmit(part, await readBalance(db, actor.id, part.year)));
-    }
+    const years = [yearOf(today), ...parts.map(({ year }) => year)];
+    const ledger = await readLedger(db, { orgId: org.id, today }, owner.id, years);
+    refuseIf(checkLedgerToSubmit(parts, ledger, ownerName));
   }
-  return parts;
+  const counted = parts.map(({ days, ...part }) => ({
+    ...part,
+    ...week,
+    tenths: toTenths(days),
+    dayMarks: markDays(part, calendar),
+  }));
+  return { type, parts: counted };
 }
 
-/** Stores one request for each year, earliest first. A retry under the same key stores nothing. */
+/**
+ * Stores one request for each year, earliest first, for the caller or for someone whose leave the
+ * caller may record. A retry under the same key stores nothing.
+ */
 export async function submitLeave(
   locked: Locked,
   input: NewLeaveRequest,
   idempotencyKey: string | null,
-): Promise<LeaveRequest[]> {
+): Promise<SubmittedLeave> {
   const { db, org, actor, now } = locked;
-  // Parsing gave the fields the schema's order, so equal requests have equal hashes.
-  const bodyHash = idempotencyKey && digest(JSON.stringify(input));
-  const earlier = idempotencyKey ? await findByKey(db, { userId: actor.id, idempotencyKey }) : [];
-  if (earlier.some((request) => request.bodyHash !== bodyHash)) {
-    refuse('duplicate', 'This request was already sent with other details. Check your history');
-  }
-  if (earlier.length > 0) {
-    return earlier.map(toLeaveRequest).sort((a, b) => (a.startDate < b.startDate ? -1 : 1));
-  }
+  const owner = await findUserRow(db, { id: input.userId ?? actor.id, orgId: org.id });
+  if (!owner || !canReadRecordsOf(actor, owner)) notFound('user', 'userId');
+  const recorded = owner.id !== actor.id;
 
-  await checkPeople(locked, input.handoverUserId);
-  const type = await findLeaveType(db, org.id, input.leaveTypeId);
-  if (!type?.active) refuse('invalid', 'This leave type is not available', 'leaveTypeId');
-  const parts = await planParts(locked, input, type.deductsAnnual);
+  const bodyHash = hashOf(input, recorded ? owner.id : undefined);
+  const earlier = idempotencyKey ? await findSentBefore(locked, idempotencyKey, bodyHash) : [];
+  if (earlier.length > 0) return { items: earlier.map((row) => toLeaveRequest(row, actor.id)) };
 
+  const { type, parts } = await planParts(locked, owner, input);
+  const decision = canDecideFor(actor, owner)
+    ? { status: 'Approved' as const, approverId: actor.id, decidedAt: now }
+    : { status: 'Pending' as const, approverId: null, decidedAt: null };
   const splitId = parts.length > 1 ? newId() : null;
-  const rows = parts.map(({ year, startDate, endDate, days }) => ({
+  const rows = parts.map((part) => ({
+    ...part,
+    ...decision,
     id: newId(),
-    userId: actor.id,
+    userId: owner.id,
     leaveTypeId: type.id,
-    year,
-    startDate,
-    endDate,
+    deductsAnnual: toFlag(type.deductsAnnual),
     halfDay: toFlag(input.halfDay),
-    halves: toHalves(days),
-    weekendDays: org.weekendDays,
     reason: input.reason,
     handoverUserId: input.handoverUserId,
-    status: 'Pending' as const,
-    approverId: null,
     decisionNote: null,
     submittedAt: now,
-    decidedAt: null,
+    recordedById: recorded ? actor.id : null,
+    givenBack: toFlag(false),
+    givenBackTenths: 0,
+    unseen: toFlag(recorded),
     splitId,
     idempotencyKey,
-    bodyHash,
+    bodyHash: idempotencyKey && bodyHash,
   }));
   await db.insertInto('leaveRequests').values(rows).execute();
-  const typeColumns = { leaveTypeName: type.name, deductsAnnual: toFlag(type.deductsAnnual) };
-  return rows.map((row) => toLeaveRequest({ ...row, ...typeColumns }));
+  return {
+    items: rows.map((row) => toLeaveRequest({ leaveTypeName: type.name, ...row }, actor.id)),
+  };
 }

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 
-import { breakTable, openTestDatabase } from '../testing/database';
+import { breakTable, emptyLocation, openTestDatabase } from '../testing/database';
 import { PASSWORD, reject } from '../testing/organisation';
 import { ok, outcome } from '../testing/server';
-import { startSite } from './testing/site';
+import { serve } from './testing/processes';
+import { startSite, through } from './testing/site';
 
 test('the log names the calls that failed, and holds nothing that was sent or stored', async () => {
   const { admin, employee, superior, ask, file, server, servers, location } = await startSite();
@@ -36,4 +37,16 @@ test('the log names the calls that failed, and holds nothing that was sent or st
   const tokens = [admin, employee, superior].map(({ token }) => token);
   const sent = ['cardiologist', 'clinic', 'private', 'mistyped', 'Broken', '@example.org'];
   for (const secret of [...tokens, ...sent, code, PASSWORD]) expect(stderr).not.toContain(secret);
+});
+
+test.for([
+  ['off', 2, /^Calls arrive through a proxy, but TRUST_PROXY is off.*\n$/],
+  ['off', 0, /^$/],
+  ['on', 2, /^$/],
+])('with TRUST_PROXY %s, %i forwarded calls log %s', async ([TRUST_PROXY, calls, logged]) => {
+  const server = await serve(await emptyLocation(), { settings: { TRUST_PROXY } });
+  const headers = { 'x-forwarded-for': '203.0.113.7' };
+  await through(server).read('/health');
+  for (let i = 0; i < calls; i++) await ok(through(server).get('/health', undefined, { headers }));
+  expect((await server.end('SIGTERM')).stderr).toMatch(logged);
 });

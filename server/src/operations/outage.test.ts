@@ -1,10 +1,11 @@
+import { join } from 'node:path';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { emptyLocation, postgresUrl, temporaryFolder } from '../testing/database';
 import { outcome, tally } from '../testing/server';
 import { postgresPrograms, startCluster } from './testing/cluster';
 import { holdWrites, patiently } from './testing/hold';
-import { serve } from './testing/processes';
+import { run, serve } from './testing/processes';
 import { startRelay } from './testing/relay';
 import { startSite, through } from './testing/site';
 import { startWriters } from './testing/writers';
@@ -40,6 +41,12 @@ describe.runIf(postgresUrl)('on PostgreSQL', () => {
         await writers.checkpoint()(server.client);
       }
       expect(await outcome(ask(employee, '2027-03-08'))).toBe('201');
+
+      // A restore must still be able to tell that the servers are running.
+      const file = join(location.dataDir, 'backup.db');
+      await run(['backup', file], location);
+      const refusal = async () => (await run(['restore', file], location)).stderr;
+      await expect.poll(refusal, patiently).toMatch(/is using this database/);
     },
   );
 

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
-import { sqlitePath } from '../db/connection';
+import { sqlitePath } from '../db/data-folder';
 import {
   emptyLocation,
   openTestDatabase,
@@ -78,6 +78,7 @@ test('an SQLite driver that does not load is named in one line by each command',
     ['setup-code'],
     ['code', 'ada@example.org'],
     ['backup', join(dataDir, 'copy')],
+    ['restore', sqlitePath(dataDir)],
   ];
   for (const command of commands) {
     await expectRefusal(

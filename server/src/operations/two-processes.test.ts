@@ -64,7 +64,7 @@ describe.runIf(postgresUrl)('on PostgreSQL, with one call stopped just before it
     await interleave(location, 'leaveRequests', submit(1), remove(await add(1)()));
     // A colleague's request gives the holiday something to recount, and so a place to be stopped.
     await file(colleague, monday(2));
-    await interleave(location, 'recounts', add(2), submit(2));
+    await interleave(location, 'leaveEvents', add(2), submit(2));
 
     const { items } = await employee.read('/leave-requests');
     expect(items.map(({ days }) => days).reverse()).toEqual([4, 5, 4]);

@@ -4,35 +4,27 @@ import type { Page } from '@employee-leave/core/schemas/lists';
 import type { Holiday, NewHoliday } from '@employee-leave/core/schemas/org';
 import { v7 as newId } from 'uuid';
 
-import { inWindow, toPage, windowOf, type PageQuery, type PageWindow } from '../db/keyset';
-import type { Locked } from '../db/locks';
-import { prepared } from '../db/prepared';
+import { inWindow, toPage, windowOf, type PageQuery } from '../db/keyset';
 import type { Db } from '../db/tables';
 import { notFound, refuse } from '../refusal';
+import type { Locked } from '../writes/locks';
 
-type OrgDates = DateRange & { orgId: string };
+export type OrgDates = DateRange & { orgId: string };
 
-const holidaysWithin = (db: Db, p: OrgDates) =>
+export const holidaysWithin = (db: Db, { orgId, startDate, endDate }: OrgDates) =>
   db
     .selectFrom('holidays')
-    .where('orgId', '=', p.orgId)
-    .where('date', '>=', p.startDate)
-    .where('date', '<=', p.endDate);
-
-const findDates = prepared((db, p: OrgDates) => holidaysWithin(db, p).select('date'));
-
-const findPage = prepared((db, p: OrgDates & PageWindow) =>
-  holidaysWithin(db, p)
-    .selectAll()
-    .$call(inWindow(p, ['date', 'id'])),
-);
+    .where('orgId', '=', orgId)
+    .where('date', '>=', startDate)
+    .where('date', '<=', endDate);
 
 export async function holidayDates(
   db: Db,
   orgId: string,
   { startDate, endDate }: DateRange,
 ): Promise<Set<CalendarDate>> {
-  return new Set((await findDates(db, { orgId, startDate, endDate })).map(({ date }) => date));
+  const rows = await holidaysWithin(db, { orgId, startDate, endDate }).select('date').execute();
+  return new Set(rows.map(({ date }) => date));
 }
 
 export async function listHolidays(
@@ -40,7 +32,10 @@ export async function listHolidays(
   dates: OrgDates,
   query: PageQuery,
 ): Promise<Page<Holiday>> {
-  const rows = await findPage(db, { ...dates, ...windowOf(query) });
+  const rows = await holidaysWithin(db, dates)
+    .selectAll()
+    .$call(inWindow(windowOf(query), ['date', 'id']))
+    .execute();
   return toPage(rows, query.limit, 'date');
 }
 

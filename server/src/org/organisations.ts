@@ -2,14 +2,9 @@ import type { Organisation, OrganisationChanges } from '@employee-leave/core/sch
 import { dateInZone } from '@employee-leave/core/zoned-time';
 
 import { toWeekendDays, toWeekendText } from '../db/columns';
-import type { Locked } from '../db/locks';
-import { preparedFirst } from '../db/prepared';
 import type { Db, OrganisationRow } from '../db/tables';
 import { notFound } from '../refusal';
-
-const findOrganisation = preparedFirst((db, p: { orgId: string }) =>
-  db.selectFrom('organisations').selectAll().where('id', '=', p.orgId),
-);
+import type { Locked } from '../writes/locks';
 
 function toOrganisation(row: OrganisationRow, nowMs: number): Organisation {
   const weekendDays = toWeekendDays(row.weekendDays);
@@ -22,7 +17,12 @@ export async function anyOrganisationExists(db: Db): Promise<boolean> {
 }
 
 export async function readOrganisation(db: Db, orgId: string, nowMs: number) {
-  return toOrganisation((await findOrganisation(db, { orgId })) ?? notFound('organisation'), nowMs);
+  const row = await db
+    .selectFrom('organisations')
+    .selectAll()
+    .where('id', '=', orgId)
+    .executeTakeFirst();
+  return toOrganisation(row ?? notFound('organisation'), nowMs);
 }
 
 export async function changeOrganisation(

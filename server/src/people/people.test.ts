@@ -156,3 +156,39 @@ test("the admin's list can be narrowed to active users or possible superiors", a
   expect(await listed('?only=active')).toEqual([admin.id, employee.id, superior.id]);
   expect(await listed('?only=approvers')).toEqual([admin.id, superior.id]);
 });
+
+test("a person's page gives their superior the phone and week, but not the account", async () => {
+  const { superior, employee, change } = await startTeam();
+  await ok(change(employee, { weekendDays: [1, 2, 3], worksHolidays: true, active: false }));
+  expect(await superior.read(`/people/${employee.id}`)).toEqual({
+    id: employee.id,
+    fullName: 'Eve Employee',
+    employeeNo: expect.any(String),
+    department: expect.any(String),
+    position: expect.any(String),
+    photoUrl: null,
+    phone: null,
+    active: false,
+    superiorId: superior.id,
+    approver: expect.objectContaining({ id: superior.id }),
+    weekendDays: [1, 2, 3],
+    worksHolidays: true,
+  });
+});
+
+test("a week is the organisation's until set, and changes only by what is sent", async () => {
+  const { employee, invite, change } = await startTeam();
+  const weekOf = ({ weekendDays, worksHolidays }) => [weekendDays, worksHolidays];
+  expect(weekOf(await employee.read('/me'))).toEqual([null, false]);
+  const guard = await invite({ weekendDays: [1, 2, 2, 3], worksHolidays: true });
+  expect(weekOf(await guard.read('/me'))).toEqual([[1, 2, 3], true]);
+
+  const weekAfter = async (changes) => weekOf(await ok(change(guard, changes)));
+  expect(await weekAfter({ position: 'Warden' })).toEqual([[1, 2, 3], true]);
+  expect(await weekAfter({ weekendDays: [] })).toEqual([[], true]);
+  expect(await weekAfter({ worksHolidays: null })).toEqual([[], false]);
+  expect(await weekAfter({ weekendDays: null })).toEqual([null, false]);
+  for (const weekendDays of [[7], [0, 1, 2, 3, 4, 5, 6], '60']) {
+    expect(await outcome(change(guard, { weekendDays }))).toMatch(/^400 invalid weekendDays/);
+  }
+});

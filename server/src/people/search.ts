@@ -6,6 +6,7 @@ import type { UserRow } from '../db/tables';
 // Some characters unfold into many, and PostgreSQL limits the size of an index entry.
 const MAX_SORT_LENGTH = 200;
 
+/** The form in which two employee numbers are compared. */
 export const numberKeyOf = (employeeNo: string) => cleanIdentifier(employeeNo).toUpperCase();
 
 /** Letter case and accents are folded before storing, since the two engines fold differently. */
@@ -17,7 +18,7 @@ export function searchColumns(user: Pick<UserRow, 'fullName' | 'employeeNo' | 'd
   };
 }
 
-const literally = (text: string) => text.replace(/[!%_]/g, '!$&');
+const escapeWildcards = (text: string) => text.replace(/[!%_]/g, '!$&');
 
 const like = (column: string, pattern: string) =>
   sql<SqlBool>`${sql.ref(column)} like ${pattern} escape '!'`;
@@ -29,10 +30,10 @@ export function matching(search: string | undefined, columns: { text: string; em
     .replace(/[,;\u060c]|\.(?= |$)/g, ' ')
     .split(' ');
   const tests = [...new Set(words)].map((word) => {
-    const inText = like(columns.text, `%${literally(searchForm(word))}%`);
+    const inText = like(columns.text, `%${escapeWildcards(searchForm(word))}%`);
     if (!columns.email) return inText;
     // An e-mail keeps its accents.
-    return sql`(${inText} or ${like(columns.email, `%${literally(word.toLowerCase())}%`)})`;
+    return sql`(${inText} or ${like(columns.email, `%${escapeWildcards(word.toLowerCase())}%`)})`;
   });
   return sql<SqlBool>`${sql.join(tests, sql` and `)}`;
 }

@@ -1,13 +1,14 @@
 import { canReadRecordsOf, type Viewer } from '@employee-leave/core/permissions';
 import type { Page } from '@employee-leave/core/schemas/lists';
-import type { User } from '@employee-leave/core/schemas/people';
+import type { PersonDetails, User } from '@employee-leave/core/schemas/people';
 import { v7 as newId } from 'uuid';
 
+import { toWeekendDays } from '../db/columns';
 import { inWindow, mapPage, toPage, windowOf, type PageQuery } from '../db/keyset';
 import { preparedFirst } from '../db/prepared';
 import type { Db, UserRow } from '../db/tables';
 import { notFound } from '../refusal';
-import { toPerson } from './persons';
+import { toPerson } from './directory';
 import { matching, searchColumns } from './search';
 
 /** A user is always looked up within an organisation, so another's is simply not found. */
@@ -16,17 +17,15 @@ interface UserKey {
   orgId: string;
 }
 
-export const findUserRow = preparedFirst((db, p: UserKey) =>
-  db.selectFrom('users').selectAll().where('id', '=', p.id).where('orgId', '=', p.orgId),
-);
+const selectUser = (db: Db, { id, orgId }: UserKey) =>
+  db.selectFrom('users').where('id', '=', id).where('orgId', '=', orgId);
 
-export const findOwner = preparedFirst((db, p: UserKey) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'orgId', 'role', 'superiorId', 'active'])
-    .where('id', '=', p.id)
-    .where('orgId', '=', p.orgId),
-);
+export const findUserRow = (db: Db, key: UserKey) =>
+  selectUser(db, key).selectAll().executeTakeFirst();
+
+/** What the permission rules need to know of the person whose records are at stake. */
+export const findOwner = (db: Db, key: UserKey) =>
+  selectUser(db, key).select(['id', 'orgId', 'role', 'superiorId', 'active']).executeTakeFirst();
 
 export async function isActiveMember(db: Db, orgId: string, id: string | null): Promise<boolean> {
   return id !== null && (await findOwner(db, { id, orgId }))?.active === 1;
@@ -57,6 +56,8 @@ const usersWithApprovers = (db: Db, orgId: string) =>
       'u.role',
       'u.superiorId',
       'u.active',
+      'u.weekendDays',
+      'u.worksHolidays',
       'u.createdAt',
       'u.sortName',
       's.id as approverId',
@@ -74,12 +75,14 @@ const usersWithApprovers = (db: Db, orgId: string) =>
     ])
     .where('u.orgId', '=', orgId);
 
+// Prepared, since `/me` runs it.
 const findUser = preparedFirst((db, p: UserKey) =>
   usersWithApprovers(db, p.orgId).where('u.id', '=', p.id),
 );
 
 function toUser(row: NonNullable<Awaited<ReturnType<typeof findUser>>>): User {
-  return Object.assign(toPerson(row), {
+  return {
+    ...toPerson(row),
     orgId: row.orgId,
     authId: row.id,
     email: row.email,
@@ -87,6 +90,8 @@ function toUser(row: NonNullable<Awaited<ReturnType<typeof findUser>>>): User {
     role: row.role,
     superiorId: row.superiorId,
     active: row.active === 1,
+    weekendDays: row.weekendDays === null ? null : toWeekendDays(row.weekendDays),
+    worksHolidays: row.worksHolidays === 1,
     createdAt: row.createdAt,
     needsPassword: Boolean(row.needsPassword),
     hasReports: Boolean(row.hasReports),
@@ -101,11 +106,21 @@ function toUser(row: NonNullable<Awaited<ReturnType<typeof findUser>>>): User {
             position: row.approverPosition ?? '',
             photoId: row.approverPhotoId,
           }),
-  });
+  };
 }
 
 export async function readUser(db: Db, key: UserKey): Promise<User> {
   return toUser((await findUser(db, key)) ?? notFound('user'));
+}
+
+/** Someone whom the viewer may not read is not found, so that the answer gives nothing away. */
+export async function readPersonDetails(
+  db: Db,
+  viewer: Viewer,
+  id: string,
+): Promise<PersonDetails> {
+  const row = await findUser(db, { id, orgId: viewer.orgId });
+  return row && canReadRecordsOf(viewer, row) ? toUser(row) : notFound('user');
 }
 
 export async function listUsers(
@@ -125,7 +140,8 @@ export async function listUsers(
 type UserDetails = Pick<
   UserRow,
   'email' | 'fullName' | 'employeeNo' | 'department' | 'position' | 'role' | 'superiorId'
->;
+> &
+  Partial<Pick<UserRow, 'weekendDays' | 'worksHolidays'>>;
 
 export function insertUser(
   db: Db,

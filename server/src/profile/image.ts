@@ -8,10 +8,17 @@ import sharp, { type Metadata } from 'sharp';
 
 import { photoDecoder } from '../paths';
 import { refuse } from '../refusal';
-import { DAMAGED_EXIT_CODE, decode, MAX_PIXELS, raw } from './decode';
+import {
+  decode,
+  faultExitCodes,
+  MAX_PIXELS,
+  raw,
+  TIME_LIMIT_SECONDS,
+  type Decoded,
+} from './decode';
 
 const SMALL_SIDE = 128;
-// Held whole, this many take a few MB. What the app sends is smaller still.
+// A picture of this many pixels takes only a few MB to decode. The app sends smaller ones.
 const FEW_PIXELS = 1024 * 1024;
 
 export interface PhotoVersions {
@@ -29,18 +36,23 @@ function mayTakeMuchMemory({ format, isProgressive, width, height }: Metadata): 
 }
 
 /** In the server each of sharp's threads would keep that memory; a process that ends gives it back. */
-async function decodeApart(bytes: Buffer): Promise<Buffer | undefined> {
+async function decodeInOwnProcess(bytes: Buffer): Promise<Decoded> {
   const decoder = spawn(process.execPath, [photoDecoder], {
     stdio: ['pipe', 'pipe', 'ignore'],
     // Out of the reach of Ctrl-C, after which the server still finishes its calls.
     detached: true,
+    // The limit inside sharp is checked only between rows, which a stuck decoder never reaches.
+    timeout: TIME_LIMIT_SECONDS * 1000,
+    killSignal: 'SIGKILL',
   });
   const [[code], pixels] = await Promise.all([
     once(decoder, 'close'),
     buffer(decoder.stdout),
-    finished(decoder.stdin.end(bytes)),
+    // A decoder that ends before it has read everything says why by how it ended.
+    finished(decoder.stdin.end(bytes)).catch(() => undefined),
   ]);
-  if (code === DAMAGED_EXIT_CODE) return undefined;
+  if (decoder.killed || code === faultExitCodes.slow) return 'slow';
+  if (code === faultExitCodes.damaged) return 'damaged';
   if (code !== 0) throw new Error('The photo decoder ended early');
   return pixels;
 }
@@ -60,8 +72,8 @@ export async function preparePhoto(bytes: Buffer): Promise<PhotoVersions> {
     refusePhoto(`This photo has more than ${MAX_PIXELS / 1e6} megapixels. Choose a smaller one`);
   }
 
-  const pixels = await oneAtATime(mayTakeMuchMemory(header) ? decodeApart : decode, bytes);
-  if (!pixels) refusePhoto(pictureRefusals.damaged);
+  const pixels = await oneAtATime(mayTakeMuchMemory(header) ? decodeInOwnProcess : decode, bytes);
+  if (typeof pixels === 'string') refusePhoto(pictureRefusals[pixels]);
 
   const encode = (side: number) =>
     sharp(pixels, { raw }).resize(side, side).jpeg({ quality: 85 }).toBuffer();

@@ -1,8 +1,8 @@
 // A program of its own: it reads one photo on stdin and writes its pixels to stdout.
 import { buffer } from 'node:stream/consumers';
 
-import { DAMAGED_EXIT_CODE, decode } from './decode';
+import { decode, faultExitCodes } from './decode';
 
-const pixels = await decode(await buffer(process.stdin));
-if (pixels) process.stdout.write(pixels);
-else process.exitCode = DAMAGED_EXIT_CODE;
+const decoded = await decode(await buffer(process.stdin));
+if (typeof decoded === 'string') process.exitCode = faultExitCodes[decoded];
+else process.stdout.write(decoded);

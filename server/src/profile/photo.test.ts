@@ -171,6 +171,22 @@ test('a refused upload names its cause and leaves the old photo', async () => {
   expect(await quartersOf((await user.get(photoUrl)).bytes)).toEqual(upright);
 });
 
+test('a decoder that hangs is ended, and the next photo is read', async () => {
+  const { user } = await start();
+  const avif = await quarters().avif({ effort: 0 }).toBuffer();
+  const real = await vi.importActual('node:child_process');
+  spawn.mockImplementationOnce((node, _, options) =>
+    real.spawn(node, ['-e', 'setInterval(() => {}, 1000)'], {
+      ...options,
+      timeout: options.timeout / 100,
+    }),
+  );
+  const refused = await upload(user, avif);
+  expect(outcomeOf(refused)).toBe('422 bad_photo photo');
+  expect(refused.body.message).toMatch(/takes too long/);
+  expect(await outcome(upload(user, avif))).toBe('200');
+});
+
 test('exactly 2 MB is accepted, and more is refused even without a stated length', async () => {
   const { user } = await start();
   expect(await outcome(upload(user, paddedTo(MAX_PHOTO_BYTES)))).toBe('200');

@@ -76,6 +76,20 @@ test('a bad phone is refused by cause, and the name sent with it is not saved', 
   expect(await employee.read('/me')).toMatchObject({ fullName: 'Eve Employee', phone: null });
 });
 
+test('a phone with two readings is refused with both, and either can then be saved', async () => {
+  const { employee, admin } = await startTeam();
+  await ok(admin.patch('/admin/org', { country: 'DE' }));
+  const refused = await employee.patch('/me', { phone: '49 171 2345678' });
+  expect(outcomeOf(refused)).toBe('400 invalid phone');
+  expect(refused.body).toMatchObject({
+    message: 'This could be +49 171 2345678 or +49 491 712345678. Which one is yours?',
+    readings: ['+491712345678', '+49491712345678'],
+  });
+  for (const phone of refused.body.readings) {
+    expect(await ok(employee.patch('/me', { phone }))).toMatchObject({ phone });
+  }
+});
+
 test('a name and a phone changed at once from two devices both survive', async () => {
   const { employee, colleague } = await startTeam();
   await Promise.all([

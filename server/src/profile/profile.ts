@@ -2,11 +2,10 @@ import { readPhone } from '@employee-leave/core/phone';
 import type { ProfileChanges, User } from '@employee-leave/core/schemas/people';
 import { v4 as randomId } from 'uuid';
 
-import type { Locked } from '../db/locks';
-import { preparedFirst } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { findUserRow, readUser, updateUser } from '../people/users';
 import { notFound, unauthenticated, valueOf } from '../refusal';
+import type { Locked } from '../writes/locks';
 import type { PhotoVersions } from './image';
 
 async function updateActor({ db, actor }: Locked, changes: Parameters<typeof updateUser>[2]) {
@@ -33,24 +32,18 @@ export async function replacePhoto(locked: Locked, versions: PhotoVersions | nul
   return updateActor(locked, { photoId });
 }
 
-const findPhotoIn = (size: keyof PhotoVersions) =>
-  preparedFirst((db, p: { id: string; orgId: string }) =>
-    db
-      .selectFrom('photos')
-      .innerJoin('users', 'users.id', 'photos.userId')
-      .select((eb) => eb.ref(size).as('bytes'))
-      .where('photos.id', '=', p.id)
-      .where('orgId', '=', p.orgId),
-  );
-
-const findPhoto = { large: findPhotoIn('large'), small: findPhotoIn('small') };
-
 export async function readPhoto(
   db: Db,
   orgId: string,
   id: string,
   size: keyof PhotoVersions,
 ): Promise<Buffer> {
-  const photo = await findPhoto[size](db, { id, orgId });
+  const photo = await db
+    .selectFrom('photos')
+    .innerJoin('users', 'users.id', 'photos.userId')
+    .select((eb) => eb.ref(size).as('bytes'))
+    .where('photos.id', '=', id)
+    .where('orgId', '=', orgId)
+    .executeTakeFirst();
   return photo?.bytes ?? notFound('photo');
 }

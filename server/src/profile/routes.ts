@@ -2,10 +2,11 @@ import { profileChanges, user } from '@employee-leave/core/schemas/people';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 
-import { withOrgLock } from '../db/locks';
 import { idParams, type Api } from '../http/api';
 import { readUser } from '../people/users';
 import type { Services } from '../services';
+import { withUploadedBytes } from '../writes/keys';
+import { withOrgLock } from '../writes/locks';
 import { changeProfile, readPhoto, replacePhoto } from './profile';
 import { checkUploadHeaders, readUploadedPhoto, uploadLimits } from './upload';
 
@@ -38,7 +39,8 @@ export function profileRoutes(api: Api, services: Services): void {
         // Loaded on first use: most processes never see an upload, and sharp is large.
         const { preparePhoto } = await import('./image');
         const versions = await preparePhoto(bytes);
-        return withOrgLock(services, request.viewer, (locked) => replacePhoto(locked, versions));
+        const caller = withUploadedBytes(request.viewer, bytes);
+        return withOrgLock(services, caller, (locked) => replacePhoto(locked, versions));
       },
     );
   });

@@ -9,6 +9,7 @@ import { onTestFinished } from 'vitest';
 
 import { openDatabase, type DatabaseLocation } from '../db/connection';
 import { engineOf } from '../db/engine';
+import { tablesAt } from '../db/schema';
 
 export const postgresUrl = process.env.DATABASE_UNDER_TEST || undefined;
 
@@ -54,10 +55,8 @@ export async function takingTurns() {
   return { db };
 }
 
-// Each after those that it refers to.
-// prettier-ignore
-export const tables = ['organisations', 'setupCodes', 'users', 'sessions', 'signInFailures', 'photos', 'holidays',
-  'leaveTypes', 'allowances', 'leaveRequests', 'recounts', 'guardShifts', 'guardExchanges'];
+/** Every table of today's schema, each after those that it refers to. */
+export const tables = (await tablesAt()).map(({ name }) => name);
 
 export const allRows = (db) =>
   Promise.all(tables.map((name) => db.selectFrom(name).selectAll().execute()));

@@ -1,4 +1,4 @@
-import { issueSetupCode } from '../org/setup';
+import { issueSetupCode } from '../setup/create-organisation';
 import { ok, startServer, type Client, type TestServer } from './server';
 
 export const PASSWORD = 'lantern gate 42';
@@ -76,10 +76,14 @@ export async function addOrganisation(server: TestServer, details = {}) {
     ask,
     /** The first stored part of a request that must be accepted. */
     file: async (...args: Parameters<typeof ask>) => (await ok(ask(...args))).items[0],
+    record: (by: Member, owner: Member, startDate: string, endDate = startDate, rest = {}) =>
+      ask(by, startDate, endDate, { ...rest, userId: owner.id }),
     change: (member: { id: string }, changes: object) =>
       admin.patch(`/admin/users/${member.id}`, changes),
-    allow: (member: Member, year: number, entitledDays: number, carriedDays = 0) =>
+    allow: (member: Member, year: number, entitledDays: number, carriedDays?: number) =>
       ok(admin.put(`/admin/users/${member.id}/allowances/${year}`, { entitledDays, carriedDays })),
+    limitCarry: (year: number, days: number) =>
+      ok(admin.put(`/admin/carry-limits/${year}`, { days })),
     addHoliday: (date: string) => ok(admin.post('/admin/holidays', { date, name: 'Feast' })),
     shiftForm,
     addShift: (...args: Parameters<typeof shiftForm>) =>
@@ -107,6 +111,13 @@ export const reject = (approver: Client, { id }: { id: string }, note = 'Short o
 
 export const cancel = (owner: Client, { id }: { id: string }) =>
   owner.post(`/leave-requests/${id}/cancel`);
+
+export const giveBack = (
+  giver: Client,
+  { id }: { id: string },
+  startDate: string,
+  endDate = startDate,
+) => giver.post(`/leave-requests/${id}/give-back`, { startDate, endDate, note: 'Came back early' });
 
 export const offer = (requester: Client, own: { id: string }, other: { id: string }) =>
   requester.post('/guard-exchanges', { requesterShiftId: own.id, colleagueShiftId: other.id });

@@ -26,30 +26,37 @@ export function toPerson(row: Pick<UserRow, (typeof personColumns)[number]>): Pe
   };
 }
 
-const findPersons = prepared((db, p: { ids: string[] }) =>
+// Prepared, since every page of history and of the inbox runs it.
+const findPeople = prepared((db, p: { ids: string[] }) =>
   db
     .selectFrom('users')
     .select(personColumns)
-    .select('phone')
+    .select(['phone', 'active'])
     .where(isIn(db, 'id', p.ids)),
 );
 
+/** The people whom some records refer to, by id. */
 export interface Directory {
   person(id: string): Person;
   phone(id: string): string | null;
+  isActive(id: string): boolean;
 }
 
 /** Loads, in one query, everyone whom some records refer to. */
 export async function loadDirectory(db: Db, userIds: (string | null)[]): Promise<Directory> {
   const ids = [...new Set(userIds)].filter((id) => id !== null);
-  const rows = ids.length > 0 ? await findPersons(db, { ids }) : [];
+  const rows = ids.length > 0 ? await findPeople(db, { ids }) : [];
   const byId = new Map(rows.map((row) => [row.id, row]));
   function rowOf(id: string) {
     const row = byId.get(id);
     if (!row) throw new Error('This user was not loaded');
     return row;
   }
-  return { person: (id) => toPerson(rowOf(id)), phone: (id) => rowOf(id).phone };
+  return {
+    person: (id) => toPerson(rowOf(id)),
+    phone: (id) => rowOf(id).phone,
+    isActive: (id) => rowOf(id).active === 1,
+  };
 }
 
 /** One page of the organisation's active users that match the search, by name. */

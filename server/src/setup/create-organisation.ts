@@ -6,13 +6,24 @@ import { refuseTakenEmail, setSecrets } from '../auth/accounts';
 import { hashNewPassword } from '../auth/passwords';
 import { CODE_LIFETIME_MS, digest, newCode } from '../auth/secrets';
 import { startSession } from '../auth/sessions';
+import { signInWithPassword } from '../auth/sign-in';
 import { toFlag, toWeekendText } from '../db/columns';
-import { withAccountsLock } from '../db/locks';
 import type { Db } from '../db/tables';
-import { insertLeaveType } from '../leave/types';
-import { insertUser, readUser } from '../people/users';
-import { refuse } from '../refusal';
+import { insertLeaveType } from '../leave/leave-types';
+import { insertUser } from '../people/users';
+import { Refusal, refuse } from '../refusal';
 import { instant, type Services } from '../services';
+import type { PublicKey } from '../writes/keys';
+import { withAccountsLock } from '../writes/locks';
+import { fingerprintOf } from '../writes/once';
+import {
+  closeKey,
+  findReceipt,
+  refuseOtherDetails,
+  requireSameWrite,
+  storeReceipt,
+  type WriteId,
+} from '../writes/receipts';
 
 const usualWeekend = [6, 0];
 
@@ -51,9 +62,10 @@ async function requireSetupCode(db: Db, codeHash: string, now: string): Promise<
   refuse('bad_setup_code', message, 'setupCode');
 }
 
-export async function createOrganisation(
+async function storeOrganisation(
   services: Services,
   { setupCode, admin, ...details }: NewOrganisation,
+  receipt: (WriteId & { fingerprint: string }) | undefined,
 ): Promise<SignedIn> {
   const codeHash = digest(setupCode);
   const nowMs = services.clock();
@@ -89,6 +101,31 @@ export async function createOrganisation(
       createdAt: now,
     });
     await setSecrets(db, user.id, { passwordHash });
-    return { token: await startSession(db, user.id, nowMs), user: await readUser(db, user) };
+    if (receipt) await storeReceipt(db, { ...receipt, createdAt: now });
+    return startSession(db, user, nowMs);
   });
+}
+
+/** A repeat signs in with the admin's password, so the receipt needs neither it nor the code. */
+export async function createOrganisation(
+  services: Services,
+  organisation: NewOrganisation,
+  { key, settleOnly, address }: PublicKey & { address: string },
+): Promise<SignedIn> {
+  if (!key) return storeOrganisation(services, organisation, undefined);
+  const { db, clock } = services;
+  const { setupCode, admin, ...details } = organisation;
+  const { email, fullName, password } = admin;
+  const write = { ownerId: email, key, fingerprint: fingerprintOf([details, fullName]) };
+
+  try {
+    if (!settleOnly) return await storeOrganisation(services, organisation, write);
+    await requireSetupCode(db, digest(setupCode), instant(clock()));
+    await closeKey(db, write, instant(clock()));
+  } catch (error) {
+    // A repeat finds its set-up code used.
+    if (!(error instanceof Refusal && (await findReceipt(db, write)))) throw error;
+  }
+  requireSameWrite((await findReceipt(db, write)) ?? refuseOtherDetails(), write.fingerprint);
+  return signInWithPassword(services, { email, address }, password);
 }

@@ -9,29 +9,32 @@ import type {
 } from '@employee-leave/core/schemas/guard';
 import { v7 as newId } from 'uuid';
 
-import type { Locked } from '../db/locks';
 import type { GuardExchangeRow } from '../db/tables';
-import { loadDirectory } from '../people/persons';
+import { loadDirectory } from '../people/directory';
 import { findOwner, isActiveMember, mayReadRecordsOf } from '../people/users';
 import { notFound, Refusal, refuse, refuseIf, valueOf } from '../refusal';
+import type { Locked } from '../writes/locks';
 import { refuseClash } from './clashes';
 import {
   findExchange,
-  isInOpenExchange,
+  loadInExchange,
   partiesTo,
   toExchange,
   type StoredExchange,
 } from './exchanges';
+import { markSeen } from './exchange-lists';
 import { findShift, setShiftOwner } from './shifts';
 
-async function present({ db, now }: Locked, id: string): Promise<GuardExchange> {
+async function readExchange({ db, now }: Locked, id: string): Promise<GuardExchange> {
   const row = (await findExchange(db, { id })) ?? notFound('exchange');
   return toExchange(row, await loadDirectory(db, partiesTo(row)), now);
 }
 
-async function update(locked: Locked, id: string, changes: Partial<GuardExchangeRow>) {
+async function updateExchange(locked: Locked, id: string, changes: Partial<GuardExchangeRow>) {
   await locked.db.updateTable('guardExchanges').set(changes).where('id', '=', id).execute();
-  return present(locked, id);
+  // Whoever ends an exchange knows how it ended.
+  await markSeen(locked, [id]);
+  return readExchange(locked, id);
 }
 
 /** An exchange is a record of both its parties. */
@@ -48,10 +51,10 @@ async function refuseClashes(
   [given, taken]: [GuardShift, GuardShift],
   { ignoreColleagueLeave = false } = {},
 ): Promise<void> {
-  await refuseClash(locked, { userId: given.userId, shift: taken, givenAwayId: given.id });
+  await refuseClash(locked, { userId: given.userId, shifts: [taken], givenAwayId: given.id });
   await refuseClash(locked, {
     userId: taken.userId,
-    shift: given,
+    shifts: [given],
     givenAwayId: taken.id,
     ignoreLeave: ignoreColleagueLeave,
   });
@@ -71,7 +74,8 @@ async function recheck(locked: Locked, exchange: StoredExchange): Promise<void> 
 async function requireFree(locked: Locked, shift: GuardShift, field: string): Promise<void> {
   if (shift.startsAt <= locked.now)
     refuse('shift_started', 'This shift has already started', field);
-  if (await isInOpenExchange(locked, shift.id)) {
+  const isInExchange = await loadInExchange(locked.db, [shift], locked.now);
+  if (isInExchange(shift)) {
     refuse('shift_in_exchange', 'This shift is already part of an open exchange', field);
   }
 }
@@ -112,9 +116,11 @@ export async function requestExchange(
       status: 'AwaitingColleague',
       lapsesAt: lapseTime(given, taken),
       createdAt: now,
+      seenByRequester: 0,
+      seenByColleague: 0,
     })
     .execute();
-  return present(locked, id);
+  return readExchange(locked, id);
 }
 
 export async function answerExchange(locked: Locked, id: string, accept: boolean) {
@@ -125,7 +131,7 @@ export async function answerExchange(locked: Locked, id: string, accept: boolean
   }
   const status = valueOf(nextExchangeStatus(exchange, accept ? 'accept' : 'decline', now));
   if (accept) await recheck(locked, exchange);
-  return update(locked, id, { status, decidedAt: accept ? null : now });
+  return updateExchange(locked, id, { status, decidedAt: accept ? null : now });
 }
 
 export async function cancelExchange(locked: Locked, id: string): Promise<GuardExchange> {
@@ -135,7 +141,7 @@ export async function cancelExchange(locked: Locked, id: string): Promise<GuardE
     refuse('forbidden', 'Only the requester can cancel an exchange');
   }
   const status = valueOf(nextExchangeStatus(exchange, 'cancel', now));
-  return update(locked, id, { status, decidedAt: now });
+  return updateExchange(locked, id, { status, decidedAt: now });
 }
 
 export async function decideExchange(locked: Locked, id: string, decision: Decision) {
@@ -155,5 +161,5 @@ export async function decideExchange(locked: Locked, id: string, decision: Decis
     await setShiftOwner(db, exchange.colleagueShiftId, exchange.requesterId);
   }
   const decisionNote = decision.note || null;
-  return update(locked, id, { status, approverId: actor.id, decisionNote, decidedAt: now });
+  return updateExchange(locked, id, { status, approverId: actor.id, decisionNote, decidedAt: now });
 }

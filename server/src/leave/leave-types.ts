@@ -5,17 +5,12 @@ import { v7 as newId } from 'uuid';
 
 import { toFlag } from '../db/columns';
 import { inWindow, mapPage, toPage, windowOf, type PageQuery } from '../db/keyset';
-import type { Locked } from '../db/locks';
-import { preparedFirst } from '../db/prepared';
 import type { Db, LeaveTypeRow } from '../db/tables';
 import { notFound, refuse } from '../refusal';
+import type { Locked } from '../writes/locks';
 
 const typesOf = (db: Db, orgId: string) =>
   db.selectFrom('leaveTypes').selectAll().where('orgId', '=', orgId);
-
-const findRow = preparedFirst((db, p: { id: string; orgId: string }) =>
-  typesOf(db, p.orgId).where('id', '=', p.id),
-);
 
 function toLeaveType({ id, orgId, name, deductsAnnual, active }: LeaveTypeRow): LeaveType {
   return { id, orgId, name, deductsAnnual: deductsAnnual === 1, active: active === 1 };
@@ -26,7 +21,7 @@ function toColumns({ name, deductsAnnual, active }: NewLeaveType) {
 }
 
 export async function findLeaveType(db: Db, orgId: string, id: string) {
-  const row = await findRow(db, { id, orgId });
+  const row = await typesOf(db, orgId).where('id', '=', id).executeTakeFirst();
   return row && toLeaveType(row);
 }
 

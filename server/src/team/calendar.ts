@@ -1,0 +1,35 @@
+import type { CalendarDate } from '@employee-leave/core/calendar-date';
+import { datesIn } from '@employee-leave/core/leave/working-days';
+import type { TeamCalendar, TeamDay } from '@employee-leave/core/schemas/team';
+
+import { prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
+import { holidaysWithin, type OrgDates } from '../org/holidays';
+import { datesAway, walkLeave, type Selection } from './walk';
+
+const findHolidays = prepared((db, p: OrgDates) => holidaysWithin(db, p).select(['date', 'name']));
+
+/** One entry a date, however many people there are. Nobody has two requests on one date. */
+export async function countAway(
+  db: Db,
+  selection: Selection,
+  today: CalendarDate,
+): Promise<TeamCalendar> {
+  const { range, viewer } = selection;
+  const holidays = await findHolidays(db, { ...range, orgId: viewer.orgId });
+  const holidayOn = new Map(holidays.map(({ date, name }) => [date, name]));
+  const days = new Map<CalendarDate, TeamDay>();
+  for (const date of datesIn(range)) {
+    days.set(date, { date, approved: 0, pending: 0, holiday: holidayOn.get(date) ?? null });
+  }
+
+  for await (const batch of walkLeave(db, selection)) {
+    for (const leave of batch) {
+      for (const date of datesAway(leave, range, today)) {
+        const day = days.get(date);
+        if (day) day[leave.status === 'Approved' ? 'approved' : 'pending'] += 1;
+      }
+    }
+  }
+  return { days: [...days.values()] };
+}
