@@ -1,4 +1,5 @@
 import './utils/configure-zod';
+import './utils/home-in-history';
 
 import { registerRootComponent } from 'expo';
 

@@ -2,6 +2,7 @@ import '../global.css';
 
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -17,6 +18,7 @@ import { isSecureContext } from '@/utils/secure-context';
 import { AuthNavigator } from './auth/AuthNavigator';
 import { NeedsHttpsScreen } from './auth/NeedsHttpsScreen';
 import { PinGate } from './auth/pin/PinGate';
+import { CrashScreen } from './CrashScreen';
 import { AppNavigator } from './tabs/AppNavigator';
 
 void SplashScreen.preventAutoHideAsync();
@@ -24,7 +26,14 @@ void SplashScreen.preventAutoHideAsync();
 function Content() {
   const session = useSessionStore((state) => state.session);
   if (!isSecureContext) return <NeedsHttpsScreen />;
-  if (!session) return <AuthNavigator />;
+  if (!session) {
+    return (
+      <>
+        <AuthNavigator />
+        <Toast />
+      </>
+    );
+  }
   return (
     <SavedDataProvider key={session.token} session={session}>
       <PinGate userId={session.userId}>
@@ -53,7 +62,9 @@ export function App() {
     <View className="flex-1 bg-line">
       <View role="main" className="w-full max-w-column flex-1 self-center overflow-hidden bg-page">
         <SafeAreaProvider>
-          <KeyboardProvider>{ready && <Content />}</KeyboardProvider>
+          <KeyboardProvider>
+            <ErrorBoundary FallbackComponent={CrashScreen}>{ready && <Content />}</ErrorBoundary>
+          </KeyboardProvider>
         </SafeAreaProvider>
       </View>
     </View>

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
+import { timeoutManager } from '@tanstack/react-query';
 import {
   act,
   cleanupAsync,
@@ -16,6 +17,18 @@ import { saveServerAddress } from '@/hooks/auth/server-address';
 import { beginSession, restoreSession, useSessionStore } from '@/hooks/auth/session';
 
 import { SERVER, standIn } from './stand-in';
+
+// A cache's timers outlive its test by minutes, and must not keep Jest from ending.
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delay) {
+    const timer = setTimeout(callback, delay);
+    timer.unref?.();
+    return timer;
+  },
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 export const PIN = '135790';
 

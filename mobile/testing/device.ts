@@ -1,6 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { AppState, BackHandler, Linking } from 'react-native';
 
+import { pictures } from './pictures';
+
 const keychain = new Map();
 const networkListeners = new Set();
 const appStateListeners = new Set();
@@ -37,9 +39,21 @@ export const netInfo = {
   },
 };
 
+export const sharing = {
+  async shareAsync(uri, options) {
+    device.sharedFiles.push({
+      name: uri.split('/').pop(),
+      bytes: pictures.files.get(uri),
+      ...options,
+    });
+  },
+};
+
 /** The phone around the app: its keychain, network, foreground, links and back button. */
 export const device = {
   keychain,
+  /** What was handed to the share sheet, oldest first. */
+  sharedFiles: [],
   get connected() {
     return connected;
   },
@@ -59,6 +73,7 @@ export const device = {
   },
   reset() {
     keychain.clear();
+    this.sharedFiles = [];
     connected = true;
     AppState.addEventListener = addingTo(appStateListeners);
     Linking.addEventListener = addingTo(linkListeners);

@@ -37,6 +37,7 @@ class Entry {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);
     this.contents.forEach((uri) => files.delete(uri));
   }
+  create = () => this.write('');
   write = (text) => void files.set(this.uri, text);
   textSync = () => read(this.uri);
   base64 = async () => Buffer.from(JSON.stringify(read(this.uri))).toString('base64');

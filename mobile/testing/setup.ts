@@ -29,6 +29,9 @@ jest.mock('expo-file-system', () => jest.requireActual('./pictures').fileSystem)
 jest.mock('expo-image-manipulator', () => jest.requireActual('./pictures').manipulator);
 jest.mock('expo-image-picker', () => jest.requireActual('./pictures').picker);
 jest.mock('expo-image', () => jest.requireActual('./pictures').expoImage);
+jest.mock('expo-sharing', () => jest.requireActual('./device').sharing);
+// So that a test finds a tab by one role on both platforms. screen-readers.test has iOS's own.
+jest.mock('@/components/ui/tab-role', () => jest.requireActual('../components/ui/tab-role.ts'));
 jest.mock('expo-linking', () => ({
   createURL: () => 'employee-leave://',
   openURL: jest.fn(),

@@ -4,44 +4,22 @@ import { AxiosError } from 'axios';
 import { http } from '@/hooks/api/client';
 
 import { device } from './device';
-import { freshFixtures } from './fixtures';
+import { fixtureReads, freshFixtures } from './fixtures';
 
 export const SERVER = 'https://stand-in-server.example.org';
 
-export const page = (items, extra = {}) => ({
-  items,
-  nextCursor: null,
-  total: items.length,
-  ...extra,
-});
-const byId = (items, id) => items.find((item) => item.id === id);
+export { page } from './fixtures/lists';
 
 // These read fixtures and know no rules. A test says what a change answers, with `standIn.on`.
 const reads = {
   'GET /health': () => ({ ok: true, needsSetup: false }),
   'POST /auth/sign-in': ({ data }) => ({ token: `token-${standIn.calls.length}`, user: data.me }),
   'POST /auth/sign-out': () => ({}),
-  'GET /me': ({ data }) => data.me,
-  'GET /org': ({ data }) => data.org,
-  'GET /holidays': ({ data }) => page(data.holidays),
-  'GET /leave-types': ({ data }) => page(data.leaveTypes),
-  'GET /colleagues': ({ data }) => page(data.colleagues),
-  'GET /balance': ({ data, params }) => data.balances.find(({ year }) => year === params.year),
-  'GET /leave-requests': ({ data }) => page(data.leaveRequests),
-  'GET /leave-requests/:id': ({ data, id }) => byId(data.leaveRequests, id),
-  'GET /approvals': ({ data }) => page(data.approvals),
-  'GET /approvals/:id': ({ data, id }) => byId(data.approvals, id),
-  'GET /guard-shifts': ({ data, params }) =>
-    page(data.shifts.filter(({ userId }) => userId === (params.userId ?? data.me.id))),
-  'GET /guard-exchanges': ({ data, params }) => {
-    const side = params.box === 'sent' ? 'requesterId' : 'colleagueId';
-    return page(
-      data.exchanges.filter((exchange) => exchange[side] === data.me.id),
-      { awaitingMyAnswer: 0 },
-    );
-  },
-  'GET /admin/users': ({ data }) => page(data.users),
-  'GET /admin/users/:id': ({ data, id }) => byId(data.users, id),
+  'POST /writes/settle': ({ body: { key } }) => ({
+    saved: standIn.receipts.has(key),
+    answer: standIn.receipts.get(key),
+  }),
+  ...fixtureReads,
 };
 
 function refusal(config, problem) {
@@ -49,11 +27,15 @@ function refusal(config, problem) {
   return new AxiosError(problem.message, AxiosError.ERR_BAD_REQUEST, config, {}, response);
 }
 
+const timeout = (config) => new AxiosError('timeout', AxiosError.ETIMEDOUT, config);
+
 /** An in-memory server behind the app's own axios instance. Routes are named like `GET /approvals/:id`. */
 export const standIn = {
   data: freshFixtures(),
   /** Every call so far, oldest first. */
   calls: [],
+  /** The answer to each write, by its key. */
+  receipts: new Map(),
   routes: { ...reads },
   /** `answer` gets `{ data, id, params, body, config }` and may change `data`. */
   on(route, answer) {
@@ -62,10 +44,16 @@ export const standIn = {
   refuse(route, problem) {
     this.on(route, ({ config }) => Promise.reject(refusal(config, problem)));
   },
+  /** The call never arrives. */
   timeOut(route) {
-    this.on(route, ({ config }) =>
-      Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT, config)),
-    );
+    this.on(route, ({ config }) => Promise.reject(timeout(config)));
+  },
+  /** The write is saved with this answer, which never arrives. */
+  loseReply(route, answer) {
+    this.on(route, async (call) => {
+      this.receipts.set(call.config.headers.get('Idempotency-Key'), await answer(call));
+      throw timeout(call.config);
+    });
   },
   callsTo(route) {
     return this.calls.filter((call) => call.route === route);
@@ -73,6 +61,7 @@ export const standIn = {
   reset() {
     this.data = freshFixtures();
     this.calls = [];
+    this.receipts.clear();
     this.routes = { ...reads };
   },
 };
@@ -90,5 +79,6 @@ http.defaults.adapter = async (config) => {
   const answer = await standIn.routes[route]?.({ ...call, data: standIn.data });
   if (answer === undefined)
     throw refusal(config, { code: 'not_found', message: `No fixture for ${route}` });
-  return { status: 200, statusText: 'OK', data: JSON.stringify(answer), headers: {}, config };
+  const data = config.responseType === 'arraybuffer' ? answer : JSON.stringify(answer);
+  return { status: 200, statusText: 'OK', data, headers: {}, config };
 };

@@ -5,7 +5,7 @@ import { containerProps, formOptions, linkingFrom } from '../navigation-options'
 import { onDemand } from '../on-demand';
 import { SignInScreen } from './SignInScreen';
 
-const AuthStack = createNativeStackNavigator({
+export const AuthStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screens: {
     SignIn: { screen: SignInScreen, linking: '' },

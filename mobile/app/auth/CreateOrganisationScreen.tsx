@@ -2,33 +2,45 @@ import { countryCodes } from '@employee-leave/core/countries';
 import { newOrganisation } from '@employee-leave/core/schemas/org';
 import { getCountryForTimezone } from 'countries-and-timezones';
 import { useState } from 'react';
+import { z } from 'zod';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import { CountryField, TimeZoneField } from '@/components/form/PlaceFields';
-import { EmailField, NewPasswordField, TextField, verbatim } from '@/components/form/TextField';
+import { EmailField, TextField, verbatim } from '@/components/form/TextField';
 import { SectionTitle } from '@/components/ui/Text';
-import { createOrganisation } from '@/hooks/api/auth';
+import { useCreateOrganisation } from '@/hooks/api/auth';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
-const schema = newOrganisation
-  .omit({ admin: true })
-  .extend(newOrganisation.shape.admin.shape)
-  .transform(({ fullName, email, password, ...org }) => ({
-    ...org,
-    admin: { fullName, email, password },
-  }));
+import {
+  NewPasswordFields,
+  noPasswords,
+  passwordsShape,
+  withPasswordsCompared,
+} from './components/NewPasswordFields';
+
+const fields = newOrganisation.omit({ admin: true }).extend({
+  ...newOrganisation.shape.admin.shape,
+  ...passwordsShape,
+  // The server judges the zone, since a phone may know it only under an older name.
+  timeZone: z.string(),
+});
+
+const schema = withPasswordsCompared(fields).transform(({ fullName, email, password, ...org }) => ({
+  ...org,
+  admin: { fullName, email, password },
+}));
 
 function proposedValues() {
   const { timeZone, locale } = new Intl.DateTimeFormat().resolvedOptions();
   // Many phones speak US English wherever they are, so the zone says more than the language.
   const region = getCountryForTimezone(timeZone)?.id ?? /-([A-Z]{2})\b/.exec(locale)?.[1];
   const country: string = countryCodes.find((code) => code === region) ?? '';
-  return { setupCode: '', name: '', timeZone, country, fullName: '', email: '', password: '' };
+  return { setupCode: '', name: '', timeZone, country, fullName: '', email: '', ...noPasswords };
 }
 
 export function CreateOrganisationScreen() {
   const [defaultValues] = useState(proposedValues);
-  const form = useSchemaForm({ defaultValues, schema, onSubmit: createOrganisation });
+  const form = useSchemaForm({ defaultValues, schema, change: useCreateOrganisation() });
   return (
     <FormScreen title="Create organisation" form={form} submitLabel="Create organisation">
       <TextField
@@ -50,12 +62,7 @@ export function CreateOrganisationScreen() {
         {...form.field('fullName')}
       />
       <EmailField {...form.field('email')} />
-      <NewPasswordField
-        label="Password"
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
-        {...form.field('password')}
-      />
+      <NewPasswordFields label="Password" form={form} />
     </FormScreen>
   );
 }

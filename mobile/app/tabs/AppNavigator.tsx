@@ -2,6 +2,7 @@ import { createStaticNavigation, type StaticParamList } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 
+import { useOfflineAnnouncement } from '@/components/ui/OfflineBanner';
 import { useAccount } from '@/hooks/auth/account';
 import { subscribeToLinks, useHeldNavigation } from '@/hooks/auth/held-navigation';
 
@@ -24,7 +25,7 @@ function useMayAdminister() {
   return me.role === 'admin' && !me.needsPassword;
 }
 
-const AppStack = createNativeStackNavigator({
+export const AppStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screenLayout,
   layout: ({ children }) => (
@@ -60,6 +61,7 @@ const linking = { ...linkingFrom('Tabs'), subscribe: subscribeToLinks };
 
 export function AppNavigator() {
   useHeldNavigation();
+  useOfflineAnnouncement();
   // Fetched now, the other screens open at once and without a connection.
   useEffect(() => void loadOnDemandScreens(), []);
   return <Navigation {...containerProps} linking={linking} />;

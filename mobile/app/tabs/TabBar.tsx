@@ -7,9 +7,11 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 import { Pressable, Text as NativeText, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { tabRole } from '@/components/ui/tab-role';
 import { colors, floatingShadow, fonts } from '@/constants/theme';
-import { useApprovals } from '@/hooks/api/approvals';
-import { useExchanges } from '@/hooks/api/guard';
+import { useWaitingCount } from '@/hooks/api/approvals';
+import { useGuardBadge } from '@/hooks/api/guard';
+import { useUnseenLeaveCount } from '@/hooks/api/leave';
 import { refreshesOnVisit } from '@/hooks/api/long-lists';
 import { useRefreshInView } from '@/hooks/api/queries';
 import { haptics } from '@/utils/haptics';
@@ -25,25 +27,35 @@ const icons: Record<string, [resting: IconName, active: IconName]> = {
 // Five labels share one line, so they keep their size, as in the phones' own tab bars.
 const labelStyle = { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 };
 
+interface Badge {
+  count?: number;
+  /** Spoken after the count. */
+  meaning: string;
+}
+
 interface TabProps {
   name: string;
+  position: number;
+  tabCount: number;
   active: boolean;
-  waiting?: number;
+  badge?: Badge;
   onPress: () => void;
 }
 
-function Tab({ name, active, waiting, onPress }: TabProps) {
+function Tab({ name, position, tabCount, active, badge, onPress }: TabProps) {
   const color = active ? colors.violet.DEFAULT : colors.ink.faint;
   const icon = icons[name]?.[active ? 1 : 0];
   return (
     <Pressable
-      role="tab"
-      aria-label={waiting ? `${name}, ${waiting} waiting` : name}
+      {...tabRole(position, tabCount)}
+      aria-label={badge?.count ? `${name}, ${badge.count} ${badge.meaning}` : name}
       aria-selected={active}
       onPress={onPress}
       className="min-w-11 grow items-center gap-0.5 rounded-card py-1.5 active:opacity-60"
     >
       <View
+        // Android drops a view without a fill, and brings it back without its round corners.
+        collapsable={false}
         className={`h-9 w-11 items-center justify-center rounded-field ${active ? 'bg-violet-pale' : ''}`}
       >
         {icon && <Icon name={icon} size={22} color={color} />}
@@ -51,14 +63,14 @@ function Tab({ name, active, waiting, onPress }: TabProps) {
       <NativeText allowFontScaling={false} style={[labelStyle, { color }]}>
         {name}
       </NativeText>
-      {!!waiting && (
+      {!!badge?.count && (
         <View className="absolute left-1/2 top-1 ml-1 min-w-5 items-center rounded-full bg-red px-1 py-0.5">
           <NativeText
             allowFontScaling={false}
             numberOfLines={1}
             style={[labelStyle, { color: colors.white }]}
           >
-            {waiting > 99 ? '99+' : waiting}
+            {badge.count > 99 ? '99+' : badge.count}
           </NativeText>
         </View>
       )}
@@ -68,9 +80,10 @@ function Tab({ name, active, waiting, onPress }: TabProps) {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const waiting: Record<string, number | undefined> = {
-    Approvals: useApprovals().firstPage?.total,
-    Guard: useExchanges('received').firstPage?.awaitingMyAnswer,
+  const badges: Record<string, Badge> = {
+    History: { count: useUnseenLeaveCount(), meaning: 'new' },
+    Guard: { count: useGuardBadge(), meaning: 'waiting' },
+    Approvals: { count: useWaitingCount(), meaning: 'waiting' },
   };
 
   // The badges, the user and the organisation belong to no one tab, so each visit refreshes them.
@@ -97,8 +110,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Tab
             key={key}
             name={name}
+            position={index + 1}
+            tabCount={state.routes.length}
             active={index === state.index}
-            waiting={waiting[name]}
+            badge={badges[name]}
             onPress={() => {
               haptics.tap();
               // A browser has no pull to refresh.

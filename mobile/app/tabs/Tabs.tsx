@@ -4,7 +4,6 @@ import { useAccount } from '@/hooks/auth/account';
 
 import { screenLayout } from '../navigation-options';
 import { onDemand } from '../on-demand';
-import { InboxScreen } from './approvals/InboxScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { HistoryScreen } from './leave/HistoryScreen';
 import { TabBar } from './TabBar';
@@ -18,8 +17,12 @@ export const Tabs = createBottomTabNavigator({
   screens: {
     Home: { screen: HomeScreen, linking: '' },
     History: { screen: HistoryScreen, linking: 'history' },
-    Guard: { screen: onDemand((screens) => screens.ExchangesScreen), linking: 'guard' },
-    Approvals: { screen: InboxScreen, linking: 'approvals', if: useHasReports },
+    Guard: { screen: onDemand((screens) => screens.GuardScreen), linking: 'guard' },
+    Approvals: {
+      screen: onDemand((screens) => screens.TeamScreen),
+      linking: 'approvals',
+      if: useHasReports,
+    },
     Profile: { screen: onDemand((screens) => screens.ProfileScreen), linking: 'profile' },
   },
 });

@@ -6,11 +6,13 @@ import type { DateControlProps } from './picker-props';
 
 /** The browser's own input lies over the face, and shows itself while it has the focus. */
 export function DateControl({ labels, face, mode, value, onChange, range }: DateControlProps) {
+  const { accessibilityHint: _forPhones, ...ariaLabels } = labels;
   return (
     <View className={fieldBox(labels)}>
       <FieldFace {...face} />
       <input
-        {...labels}
+        {...ariaLabels}
+        disabled={labels['aria-disabled']}
         type={mode}
         value={value}
         min={range?.startDate}

@@ -12,7 +12,10 @@ type Props = FieldBinding<string> & FieldFrameProps;
 /** A `YYYY-MM-DD` date, or "" before one is picked. */
 export function DateField({ value, onChange, range, ...frame }: Props & { range?: DateRange }) {
   const { today } = useAccount().org;
-  const text = value && formatDate(value, { weekday: true, impliedYear: yearOf(today) });
+  const thisYear = yearOf(today);
+  // Half a row has room for the weekday or the year, but not for both.
+  const text =
+    value && formatDate(value, { weekday: yearOf(value) === thisYear, impliedYear: thisYear });
   const face = { text: text || 'Choose', empty: !value, icon: 'calendar-outline' } as const;
   const suggestion = range && range.startDate > today ? range.startDate : today;
   return (

@@ -11,6 +11,7 @@ export interface FieldFrameProps {
   hint?: string;
   error?: string;
   failedAttempt?: number;
+  locked?: boolean;
   /** At the end of the line under the field, such as a counter. */
   aside?: ReactNode;
   className?: string;
@@ -21,19 +22,24 @@ export interface ControlLabels {
   'aria-label': string;
   'aria-invalid': boolean;
   'aria-describedby'?: string;
+  /** Phones ignore the two above, and read this after the label. */
+  accessibilityHint?: string;
+  'aria-disabled'?: boolean;
 }
+
+export const hintWith = (error?: string, hint?: string) => (error ? `Error: ${error}` : hint);
 
 /** The outline that every kind of field shares. */
 export function fieldBox(labels: ControlLabels): string {
   const border = labels['aria-invalid'] ? 'border-red' : 'border-line-strong';
-  return `min-h-12 rounded-field border bg-white ${border}`;
+  return `min-h-12 rounded-field border ${labels['aria-disabled'] ? 'bg-fill' : 'bg-white'} ${border}`;
 }
 
 /** A label above a control, and its hint or error below. */
 export function FieldFrame(
   props: FieldFrameProps & { children: (labels: ControlLabels) => ReactNode },
 ) {
-  const { label, hint, error, failedAttempt, aside, className = '', children } = props;
+  const { label, hint, error, failedAttempt, locked, aside, className = '', children } = props;
   const messageId = useId();
   const frame = useRef<View>(null);
   const reveal = useEffectEvent(useReveal());
@@ -50,6 +56,8 @@ export function FieldFrame(
         'aria-label': label,
         'aria-invalid': !!error,
         'aria-describedby': error || hint ? messageId : undefined,
+        accessibilityHint: hintWith(error, hint),
+        'aria-disabled': locked || undefined,
       })}
       {!!(error || hint || aside) && (
         <View className="flex-row gap-3">

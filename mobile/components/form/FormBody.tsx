@@ -33,4 +33,4 @@ export function FieldRow({ children }: { children: ReactNode }) {
   return <View className="flex-row flex-wrap gap-x-2.5 gap-y-4">{children}</View>;
 }
 
-export const halfRow = 'shrink grow basis-[8.5rem]';
+export const halfRow = 'max-w-full grow basis-[8.5rem]';

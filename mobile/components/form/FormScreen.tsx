@@ -30,7 +30,7 @@ export function FormScreen({
       <FormBody footer={<SubmitButton form={form} label={submitLabel} disabled={submitDisabled} />}>
         {children}
       </FormBody>
-      <DiscardGuard active={form.hasUnsavedChanges} onDiscard={onDiscard} />
+      <DiscardGuard active={form.hasUnsavedChanges} status={form.status} onDiscard={onDiscard} />
     </Screen>
   );
 }

@@ -12,6 +12,7 @@ export function OptionPicker<Value extends string>(
       {...labels}
       accessibilityLabel={labels['aria-label']}
       prompt={labels['aria-label']}
+      enabled={!labels['aria-disabled']}
       selectedValue={value}
       onValueChange={(picked) => onChange(picked)}
       {...look}

@@ -1,71 +1,102 @@
 import type { Person } from '@employee-leave/core/schemas/people';
 import { useState } from 'react';
 
-import { useOffline } from '@/hooks/api/connection';
-import { usePeopleSearch, type PeopleSource } from '@/hooks/api/people';
-import { useDebounced } from '@/hooks/useDebounced';
+import { Divider } from '@/components/ui/Card';
+import { Icon, IconDisc } from '@/components/ui/Icon';
+import { PersonRow } from '@/components/ui/PersonRow';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { usePeopleSearch, usePersonDetails, type PeopleSource } from '@/hooks/api/people';
 import type { FieldBinding } from '@/hooks/useSchemaForm';
 import { joinFacts } from '@/utils/names';
 
-import type { FieldFrameProps } from './FieldFrame';
-import { describeMatches, SearchSelectField } from './SearchSelectField';
+import { FieldButton } from './FieldButton';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { PeopleList, useSearch } from './PeopleList';
 
-const SHORT_LIST = 15;
-
-const toOption = ({ id, fullName, employeeNo }: Person) => ({
-  value: id,
-  label: joinFacts(fullName, employeeNo),
-});
-
-interface Props extends FieldBinding<string>, FieldFrameProps {
+interface Choice {
   source: PeopleSource;
-  /** What "" is called, such as "Nobody". */
-  emptyLabel: string;
-  /** Who the form opened with; they may not be among the first page. */
-  initial?: Person | null;
+  /** What "" is called, such as "Nobody". Without it, someone has to be chosen. */
+  emptyLabel?: string;
   excludeId?: string;
+  /** A person's id, or "". */
+  value: string;
 }
 
-/** Chooses a person by id. The server does the searching, so the list may be any length. */
-export function PersonField({ source, emptyLabel, initial, excludeId, ...field }: Props) {
-  const [text, setText] = useState('');
-  const [chosen, setChosen] = useState(initial);
-  const search = useDebounced(text.trim());
-  const { query, items } = usePeopleSearch(source, search);
-  const offline = useOffline();
+function Choices(props: Choice & { onChoose: (person?: Person) => void }) {
+  const { source, emptyLabel, excludeId, value, onChoose } = props;
+  const search = useSearch();
+  const list = usePeopleSearch(source, search.words);
+  const mark = (id: string) => ({
+    chevron: false,
+    trailing: id === value && <Icon name="checkmark" />,
+  });
+  return (
+    <PeopleList
+      list={{ ...list, items: list.items.filter(({ id }) => id !== excludeId) }}
+      search={search}
+      cardHeader={
+        emptyLabel !== undefined &&
+        !search.words && (
+          <>
+            <Row
+              leading={<IconDisc name="remove" />}
+              title={emptyLabel}
+              onPress={onChoose}
+              {...mark('')}
+            />
+            <Divider />
+          </>
+        )
+      }
+      renderItem={(person) => (
+        <PersonRow person={person} onPress={() => onChoose(person)} {...mark(person.id)} />
+      )}
+    />
+  );
+}
 
-  const found = items.filter(({ id }) => id !== excludeId);
-  const isListed = found.some(({ id }) => id === field.value);
-  const people = chosen?.id === field.value && !isListed ? [chosen, ...found] : found;
+interface Props extends Choice, FieldBinding<string>, FieldFrameProps {
+  /** Who the form opened with. Without it they are looked up, which a colleague may not do. */
+  initial?: Person | null;
+}
 
-  function hint() {
-    if (search && offline) return 'Searching needs a connection';
-    if (query.isPlaceholderData || (!query.data && query.isFetching)) return 'Searching…';
-    if (query.hasNextPage)
-      return `The list holds the first ${found.length}. Search for the others.`;
-    return search ? describeMatches(found.length) : field.hint;
+/** Chooses a person by id, in a sheet that searches and pages through any number of people. */
+export function PersonField(props: Props) {
+  const { source, emptyLabel, excludeId, value, initial, onChange, ...frame } = props;
+  const [open, setOpen] = useState(false);
+  const [chosen, setChosen] = useState<Person>();
+  const known = [chosen, initial].find((person) => person?.id === value);
+  const lookUp = usePersonDetails(value, { enabled: value !== '' && !known });
+
+  function describeValue() {
+    if (value === '') return emptyLabel ?? 'Choose';
+    const person = known ?? lookUp.data;
+    if (person) return joinFacts(person.fullName, person.employeeNo);
+    return lookUp.isFetching ? 'Loading…' : 'Name not available';
   }
 
-  // Until the answer for this very text is here, the people in hand are not its matches.
-  const answered = search === text.trim() && !query.isPlaceholderData;
-  const matches = answered ? found.map(toOption) : [];
-  const searchable =
-    text !== '' || search !== '' || query.isPlaceholderData || items.length > SHORT_LIST;
+  function choose(person?: Person) {
+    setOpen(false);
+    setChosen(person);
+    onChange(person?.id ?? '');
+  }
+
   return (
-    <SearchSelectField
-      {...field}
-      options={[{ value: '', label: emptyLabel }, ...people.map(toOption)]}
-      onChange={(id) => {
-        setChosen(people.find((person) => person.id === id));
-        field.onChange(id);
-      }}
-      hint={hint()}
-      error={field.error ?? (offline ? undefined : query.error?.message)}
-      search={
-        searchable
-          ? { label: 'Search by name or number', text, onChange: setText, matches }
-          : undefined
-      }
-    />
+    <FieldFrame {...frame}>
+      {(labels) => (
+        <>
+          <FieldButton
+            labels={labels}
+            text={describeValue()}
+            empty={value === '' && emptyLabel === undefined}
+            onPress={() => setOpen(true)}
+          />
+          <Sheet tall title={frame.label} open={open} onClose={() => setOpen(false)}>
+            <Choices {...{ source, emptyLabel, excludeId, value }} onChoose={choose} />
+          </Sheet>
+        </>
+      )}
+    </FieldFrame>
   );
 }

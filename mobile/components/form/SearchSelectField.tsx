@@ -24,9 +24,15 @@ interface Search {
   matches: readonly Option[];
 }
 
+interface SearchBoxProps {
+  search: Search;
+  locked?: boolean;
+  onChoose: (value: string) => void;
+}
+
 /** Typing chooses nothing, so the first matches are there to be tapped. */
-function SearchBox({ search, onChoose }: { search: Search; onChoose: (value: string) => void }) {
-  const matches = search.text.trim() ? search.matches.slice(0, MATCHES_SHOWN) : [];
+function SearchBox({ search, locked, onChoose }: SearchBoxProps) {
+  const matches = search.text.trim() && !locked ? search.matches.slice(0, MATCHES_SHOWN) : [];
   const box = useRef<View>(null);
   const reveal = useEffectEvent(useReveal());
   useEffect(() => {
@@ -46,6 +52,7 @@ function SearchBox({ search, onChoose }: { search: Search; onChoose: (value: str
           placeholder={search.label}
           placeholderTextColor={colors.ink.soft}
           value={search.text}
+          readOnly={locked}
           onChangeText={search.onChange}
           inputMode="search"
           autoComplete="off"
@@ -88,7 +95,7 @@ export function SearchSelectField({ options, value, onChange, search, ...frame }
       {(labels) => (
         <>
           <SelectControl {...{ labels, options, value, onChange }} />
-          {search && <SearchBox search={search} onChoose={onChange} />}
+          {search && <SearchBox search={search} locked={frame.locked} onChoose={onChange} />}
         </>
       )}
     </FieldFrame>

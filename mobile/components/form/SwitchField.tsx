@@ -4,6 +4,9 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Text } from '@/components/ui/Text';
 import type { FieldBinding } from '@/hooks/useSchemaForm';
 
+import { hintWith } from './FieldFrame';
+import { onSpaceBar } from './space-bar';
+
 interface Props extends FieldBinding<boolean> {
   label: string;
   hint?: string;
@@ -11,26 +14,20 @@ interface Props extends FieldBinding<boolean> {
 }
 
 /** The whole row is the switch, which makes it easy to hit. */
-export function SwitchField({ label, hint, value, onChange, error, disabled }: Props) {
-  // Browsers press a switch with the space bar; react-native-web only does so for buttons.
-  const spaceBar = {
-    onKeyDown(event: { key: string; preventDefault: () => void }) {
-      if (event.key !== ' ' || disabled) return;
-      event.preventDefault();
-      onChange(!value);
-    },
-  };
+export function SwitchField(props: Props) {
+  const { label, hint, value, onChange, error } = props;
+  const disabled = props.disabled || props.locked;
   return (
     <View>
       <Pressable
         role="switch"
         aria-label={label}
         aria-checked={value}
-        accessibilityHint={hint}
+        accessibilityHint={hintWith(error, hint)}
         disabled={disabled}
         onPress={() => onChange(!value)}
         className="min-h-11 flex-row items-center gap-3 active:opacity-70"
-        {...spaceBar}
+        {...onSpaceBar(() => onChange(!value), disabled)}
       >
         <View className="flex-1">
           <Text size="small" weight="semibold">

@@ -25,6 +25,7 @@ export function TextField(props: TextFieldProps) {
     hint,
     error,
     failedAttempt,
+    locked,
     aside,
     className,
     onChange,
@@ -33,13 +34,14 @@ export function TextField(props: TextFieldProps) {
     ...input
   } = props;
   return (
-    <FieldFrame {...{ label, hint, error, failedAttempt, aside, className }}>
+    <FieldFrame {...{ label, hint, error, failedAttempt, locked, aside, className }}>
       {(labels) => (
         <View className="flex-row flex-wrap gap-2.5">
           {leading}
-          <View className="shrink grow justify-center basis-[9rem]">
+          <View className="max-w-full grow justify-center basis-[9rem]">
             <TextInput
               {...labels}
+              readOnly={locked}
               onChangeText={onChange}
               placeholderTextColor={colors.ink.faint}
               maxFontSizeMultiplier={2}

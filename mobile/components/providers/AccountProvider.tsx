@@ -7,7 +7,7 @@ import { useMe } from '@/hooks/api/me';
 import { useOrg } from '@/hooks/api/org';
 import { useRefreshInView } from '@/hooks/api/queries';
 import { AccountContext } from '@/hooks/auth/account';
-import { signOut } from '@/hooks/auth/sign-out';
+import { signOut } from '@/hooks/api/sign-out';
 
 /** Holds the screens back until the user and organisation are known, saved or fetched. */
 export function AccountProvider({ children }: { children: ReactNode }) {

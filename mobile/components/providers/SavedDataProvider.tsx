@@ -2,12 +2,14 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useState, type ReactNode } from 'react';
 
 import { useConnectionWatch } from '@/hooks/api/connection';
+import { offlineStorageFor } from '@/hooks/api/offline-storage';
 import { createQueryClient } from '@/hooks/api/query-client';
-import { savedDataOptions } from '@/hooks/api/saved-data';
+import { useTellEarlierWrites } from '@/hooks/api/writes/tell';
 import { isCurrentSession, type Session } from '@/hooks/auth/session';
 
-function ConnectionWatch() {
+function ConnectionWatch({ userId }: { userId: string }) {
   useConnectionWatch();
+  useTellEarlierWrites(userId);
   return null;
 }
 
@@ -20,10 +22,10 @@ export function SavedDataProvider({
   children: ReactNode;
 }) {
   const [client] = useState(createQueryClient);
-  const [options] = useState(() => savedDataOptions(session, () => isCurrentSession(session)));
+  const [options] = useState(() => offlineStorageFor(session, () => isCurrentSession(session)));
   return (
     <PersistQueryClientProvider client={client} persistOptions={options}>
-      <ConnectionWatch />
+      <ConnectionWatch userId={session.userId} />
       {children}
     </PersistQueryClientProvider>
   );

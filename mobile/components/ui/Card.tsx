@@ -39,7 +39,7 @@ export function FactRow({ label, value, note }: { label: string; value: string; 
       <Text size="small" tone="soft" className="shrink">
         {label}
       </Text>
-      <Text weight="semibold" selectable className="max-w-full shrink">
+      <Text weight="semibold" selectable lettersPerLine={15} className="max-w-full shrink">
         {value}
       </Text>
       {!!note && (

@@ -27,6 +27,7 @@ export function ConfirmButton({ question, onConfirm, disabled, worksOffline, ...
       <ConfirmSheet
         {...question}
         open={asking}
+        worksOffline={worksOffline}
         destructive={button.variant === 'danger'}
         onConfirm={onConfirm}
         onClose={() => setAsking(false)}

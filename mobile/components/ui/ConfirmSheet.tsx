@@ -1,3 +1,5 @@
+import { useOffline } from '@/hooks/api/connection';
+
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -10,12 +12,15 @@ interface Props {
   /** The way out, where "Go back" would be unclear. */
   dismissLabel?: string;
   destructive?: boolean;
+  /** Confirming sends nothing to the server. */
+  worksOffline?: boolean;
   onConfirm: () => void;
   onClose: () => void;
 }
 
 /** Asks before something final. It closes on either answer. */
 export function ConfirmSheet({ open, title, message, onConfirm, onClose, ...look }: Props) {
+  const offline = useOffline() && !look.worksOffline;
   function confirm() {
     // The button can still be hit while the sheet fades out.
     if (!open) return;
@@ -27,9 +32,15 @@ export function ConfirmSheet({ open, title, message, onConfirm, onClose, ...look
       <Text tone="soft" className="pb-2">
         {message}
       </Text>
+      {offline && (
+        <Text size="small" weight="semibold" tone="amber">
+          This needs a connection.
+        </Text>
+      )}
       <Button
         label={look.confirmLabel}
         variant={look.destructive ? 'danger' : 'primary'}
+        disabled={offline}
         onPress={confirm}
       />
       <Button label={look.dismissLabel ?? 'Go back'} variant="link" onPress={onClose} />

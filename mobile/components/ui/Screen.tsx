@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocked } from '@/hooks/auth/lock';
+import { useIsCramped } from '@/hooks/screen-room';
 
 import { IconButton } from './Button';
 import { OfflineBanner } from './OfflineBanner';
@@ -37,6 +38,7 @@ export function Screen({ title, header = 'navy', exit, action, children }: Props
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const onNavy = header === 'navy';
+  const titleSize = useIsCramped() ? 'input' : 'heading';
   return (
     <View className="flex-1 bg-page">
       <ScreenStatusBar onNavy={onNavy} />
@@ -52,7 +54,7 @@ export function Screen({ title, header = 'navy', exit, action, children }: Props
             />
           )}
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-            <Heading tone={onNavy ? 'white' : 'ink'} className="shrink">
+            <Heading size={titleSize} tone={onNavy ? 'white' : 'ink'} className="max-w-full shrink">
               {title}
             </Heading>
             {action}

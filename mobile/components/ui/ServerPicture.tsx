@@ -1,26 +1,25 @@
 import { Image } from 'expo-image';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useOffline } from '@/hooks/api/connection';
+import { usePictureRetry } from '@/hooks/profile/usePictureRetry';
 
 export interface ServerPictureProps {
   uri: string;
   authorization: string;
 }
 
-/** Fills its parent once loaded. One that failed is tried again when the connection returns. */
+/** Fills its parent once loaded. One that failed is tried again at the next refresh. */
 export function ServerPicture({ uri, authorization }: ServerPictureProps) {
   const source = useMemo(() => ({ uri, headers: { authorization } }), [uri, authorization]);
-  const [failed, setFailed] = useState(false);
-  const offline = useOffline();
+  const { attempt, onFailure } = usePictureRetry();
   return (
     <Image
-      key={String(failed && !offline)}
+      key={attempt}
       source={source}
       cachePolicy="memory-disk"
       alt=""
-      onError={() => setFailed(true)}
+      onError={onFailure}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,13 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useOffline } from '@/hooks/api/connection';
+import { usePictureRetry } from '@/hooks/profile/usePictureRetry';
 import { fetchPicture } from '@/utils/picture-store.web';
 
 import type { ServerPictureProps } from './ServerPicture';
 
 export function ServerPicture({ uri, authorization }: ServerPictureProps) {
   const [src, setSrc] = useState<string>();
-  const offline = useOffline();
+  const { attempt, onFailure } = usePictureRetry();
+  const fail = useEffectEvent(onFailure);
 
   useEffect(() => {
     if (src) return () => URL.revokeObjectURL(src);
@@ -18,10 +19,10 @@ export function ServerPicture({ uri, authorization }: ServerPictureProps) {
     let wanted = true;
     fetchPicture(uri, authorization).then(
       (picture) => wanted && setSrc(URL.createObjectURL(picture)),
-      () => undefined,
+      () => wanted && fail(),
     );
     return () => void (wanted = false);
-  }, [uri, authorization, src, offline]);
+  }, [uri, authorization, src, attempt]);
 
   return src ? <img src={src} alt="" className="absolute h-full w-full" /> : null;
 }

@@ -7,6 +7,7 @@ import { useLocked } from '@/hooks/auth/lock';
 import { AwayCover } from './AwayCover';
 import { IconButton } from './Button';
 import { Heading } from './Text';
+import { useCloseOnBack } from './useCloseOnBack';
 
 export interface SheetProps {
   title: string;
@@ -22,8 +23,10 @@ export interface SheetProps {
 /** A bottom sheet for a menu or a question. */
 export function Sheet({ title, open, onClose, onDismiss, tall, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const locked = useLocked();
+  useCloseOnBack(open && !locked, onClose);
   // A modal is a window of its own, above the lock, and would be seen fading out.
-  if (useLocked()) return null;
+  if (locked) return null;
   return (
     <Modal
       aria-label={title}

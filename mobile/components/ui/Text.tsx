@@ -1,5 +1,7 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
+import { keepTogether } from '@/utils/keep-together';
+
 const sizes = {
   caption: 'text-caption',
   small: 'text-small',
@@ -33,16 +35,20 @@ interface Props extends TextProps {
   size?: keyof typeof sizes;
   weight?: keyof typeof weights;
   tone?: TextTone;
+  /** Dates stay whole up to this many letters. Set it where a line's room differs from a row's. */
+  lettersPerLine?: number;
 }
 
-export function Text({ size = 'body', weight = 'regular', tone = 'ink', ...props }: Props) {
+/** How many letters fit the narrowest column, which is a row's beside its pill. */
+const lettersInColumn = (size: Props['size']) => (size === 'small' ? 16 : 13);
+
+export function Text({ size = 'body', weight = 'regular', tone = 'ink', ...rest }: Props) {
+  const { children, lettersPerLine = lettersInColumn(size), ...props } = rest;
   const look = `${sizes[size]} ${weights[weight]} ${tones[tone]}`;
   return (
-    <NativeText
-      maxFontSizeMultiplier={2}
-      {...props}
-      className={`${look} ${props.className ?? ''}`}
-    />
+    <NativeText maxFontSizeMultiplier={2} {...props} className={`${look} ${props.className ?? ''}`}>
+      {typeof children === 'string' ? keepTogether(children, lettersPerLine) : children}
+    </NativeText>
   );
 }
 

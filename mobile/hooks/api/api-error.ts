@@ -20,6 +20,11 @@ export class ApiError extends Error {
   get isConnectionFailure(): boolean {
     return this.code === 'timeout' || this.code === 'unreachable' || this.code === 'unavailable';
   }
+
+  /** After such a failure, a write may or may not have been saved. */
+  get leavesOutcomeOpen(): boolean {
+    return this.isConnectionFailure || this.code === 'cancelled' || this.code === 'internal';
+  }
 }
 
 // Some proxies report a stopped server as JSON with a code of their own.

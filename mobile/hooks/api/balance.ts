@@ -1,11 +1,12 @@
 import type { Balance } from '@employee-leave/core/schemas/leave';
+import type { BalanceStatement } from '@employee-leave/core/schemas/statement';
 import { useId } from 'react';
 
 import { api } from './client';
 import { useApiQuery } from './queries';
 
 /** One's own balance, or with `userId` that of someone whose records one may read. */
-export function useBalance(year: number, userId?: string) {
+export function useBalance(year: number, userId?: string, { enabled = true } = {}) {
   // A query outlives its screen while it is fetching, so each visit has a key of its own.
   const visit = useId();
   return useApiQuery({
@@ -18,6 +19,17 @@ export function useBalance(year: number, userId?: string) {
     refetchOnMount: 'always',
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
-    meta: { saved: !userId },
+    saved: userId ? undefined : { worth: 'essential' },
+    enabled,
+  });
+}
+
+/** A balance with the requests and allowance changes behind it. One's own is saved. */
+export function useBalanceStatement(year: number, userId?: string) {
+  return useApiQuery({
+    queryKey: ['statement', year, userId ?? 'own'],
+    queryFn: () => api.get<BalanceStatement>('/balance/statement', { year, userId }),
+    gcTime: userId ? 0 : Infinity,
+    saved: userId ? undefined : { worth: 'list' },
   });
 }

@@ -43,7 +43,10 @@ async function probe(queryClient: QueryClient, signal: AbortSignal) {
   if (answered && !signal.aborted) onlineManager.setOnline(true);
 }
 
-/** Probes while in the foreground, and at once on a return or a new network. Gives its stop. */
+/**
+ * Probes while in the foreground, and at once on a return or a new network. Returns a function
+ * that ends the probing.
+ */
 function lookForServer(queryClient: QueryClient) {
   const stop = new AbortController();
   let underWay = 0;

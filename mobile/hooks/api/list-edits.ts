@@ -6,23 +6,28 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 
+import { editCached } from './queries';
+
 type CountedPage<Item> = Page<Item> & { total?: number };
 
 function useLoadedLists<Item>() {
-  const cache = useQueryClient().getQueryCache();
+  const queryClient = useQueryClient();
   return (filters: QueryFilters) =>
-    cache.findAll(filters).flatMap((query) => {
-      const data = query.state.data as InfiniteData<CountedPage<Item>> | undefined;
-      return data ? { query, data, items: data.pages.flatMap((page) => page.items) } : [];
-    });
+    queryClient
+      .getQueriesData<InfiniteData<CountedPage<Item>>>(filters)
+      .flatMap(([queryKey, data]) => {
+        if (!data) return [];
+        const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+        return { queryKey, data, updatedAt, items: data.pages.flatMap((page) => page.items) };
+      });
 }
 
 /** Finds a record in the lists already loaded, so that its own screen opens filled, also offline. */
 export function useListedItem<Item extends { id: string }>(key: string, id: string) {
   const [newest] = useLoadedLists<Item>()({ queryKey: [key, 'list'] })
-    .map(({ query, items }) => ({
+    .map(({ updatedAt, items }) => ({
       listed: items.find((item) => item.id === id),
-      listedAt: query.state.dataUpdatedAt,
+      listedAt: updatedAt,
     }))
     .filter(({ listed }) => listed)
     .sort((a, b) => b.listedAt - a.listedAt);
@@ -31,6 +36,7 @@ export function useListedItem<Item extends { id: string }>(key: string, id: stri
 
 /** Shows what the server said of a record in the loaded lists, without waiting for their refresh. */
 export function useListEdits<Item extends { id: string }>(key: string) {
+  const queryClient = useQueryClient();
   const listsAt = useLoadedLists<Item>();
   type List = ReturnType<typeof listsAt>[number];
   const holds = ({ items }: List, id: string) => items.some((item) => item.id === id);
@@ -43,10 +49,7 @@ export function useListEdits<Item extends { id: string }>(key: string) {
       items: change(page.items, index),
       total: page.total === undefined ? undefined : page.total + added,
     }));
-    // The other rows are no newer than they were.
-    const { dataUpdatedAt: updatedAt, isInvalidated } = list.query.state;
-    list.query.setData({ ...list.data, pages }, { updatedAt, manual: true });
-    if (isInvalidated) list.query.invalidate();
+    editCached(queryClient, list.queryKey, { ...list.data, pages });
   }
 
   return {

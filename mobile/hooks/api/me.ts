@@ -4,7 +4,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useSessionStore } from '@/hooks/auth/session';
 
 import { api } from './client';
-import { useApiQuery, useChange } from './queries';
+import { useApiQuery } from './queries';
+import { useChange } from './writes/useChange';
 
 export const meKey = ['me'];
 
@@ -13,7 +14,7 @@ export function useMe() {
     queryKey: meKey,
     queryFn: () => api.get<User>('/me'),
     initialData: () => useSessionStore.getState().signedInAs,
-    meta: { saved: true },
+    saved: { worth: 'essential' },
   });
 }
 
@@ -26,8 +27,10 @@ export function useShowSaved() {
 
 export function useSaveProfile() {
   const showSaved = useShowSaved();
-  return useChange(
-    (changes: ProfileChanges) => api.patch<User>('/me', changes),
-    ({ fullName, phone }) => showSaved({ fullName, phone }),
-  );
+  return useChange({
+    write: (changes: ProfileChanges) => api.patch<User>('/me', changes),
+    saved: 'Profile saved',
+    notSaved: 'Your profile was not saved',
+    onSaved: ({ fullName, phone }) => showSaved({ fullName, phone }),
+  });
 }

@@ -10,18 +10,21 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { api } from './client';
 import { orgKey } from './org';
-import { useChange, usePagedQuery } from './queries';
+import { usePagedQuery } from './queries';
 import { useListEdits } from './list-edits';
+import { useChange } from './writes/useChange';
 
 const TYPES = 'all-leave-types';
 const HOLIDAYS = 'holidays-of-year';
 
 export function useChangeOrganisation() {
   const queryClient = useQueryClient();
-  return useChange(
-    (changes: OrganisationChanges) => api.patch<Organisation>('/admin/org', changes),
-    (org) => queryClient.setQueryData(orgKey, org),
-  );
+  return useChange({
+    write: (changes: OrganisationChanges) => api.patch<Organisation>('/admin/org', changes),
+    saved: 'Organisation saved',
+    notSaved: 'The organisation was not saved',
+    onSaved: (org) => queryClient.setQueryData(orgKey, org),
+  });
 }
 
 /** With the inactive ones. */
@@ -30,15 +33,21 @@ export function useAllLeaveTypes() {
 }
 
 export function useAddLeaveType() {
-  return useChange((type: NewLeaveType) => api.post<LeaveType>('/admin/leave-types', type));
+  return useChange({
+    write: (type: Partial<NewLeaveType>) => api.post<LeaveType>('/admin/leave-types', type),
+    saved: 'Leave type saved',
+    notSaved: 'The leave type was not saved',
+  });
 }
 
-export function useChangeLeaveType() {
-  return useChange(
-    ({ id, ...changes }: Partial<NewLeaveType> & { id: string }) =>
+export function useChangeLeaveType(id: string) {
+  return useChange({
+    write: (changes: Partial<NewLeaveType>) =>
       api.patch<LeaveType>(`/admin/leave-types/${id}`, changes),
-    useListEdits<LeaveType>(TYPES).replace,
-  );
+    saved: 'Leave type saved',
+    notSaved: 'The leave type was not saved',
+    onSaved: useListEdits<LeaveType>(TYPES).replace,
+  });
 }
 
 export function useHolidaysOf(year: number) {
@@ -51,13 +60,19 @@ export function useHolidaysOf(year: number) {
 }
 
 export function useAddHoliday() {
-  return useChange((holiday: NewHoliday) => api.post<Holiday>('/admin/holidays', holiday));
+  return useChange({
+    write: (holiday: NewHoliday) => api.post<Holiday>('/admin/holidays', holiday),
+    saved: 'Holiday added',
+    notSaved: 'The holiday was not added',
+  });
 }
 
 export function useDeleteHoliday(id: string) {
   const { remove } = useListEdits(HOLIDAYS);
-  return useChange<void, unknown>(
-    () => api.delete(`/admin/holidays/${id}`),
-    () => remove(id),
-  );
+  return useChange({
+    write: () => api.delete(`/admin/holidays/${id}`),
+    saved: 'Holiday deleted',
+    notSaved: 'The holiday was not deleted',
+    onSaved: () => remove(id),
+  });
 }

@@ -10,7 +10,7 @@ export function useOrg() {
   return useApiQuery({
     queryKey: orgKey,
     queryFn: () => api.get<Organisation>('/org'),
-    meta: { saved: true },
+    saved: { worth: 'essential' },
   });
 }
 
@@ -19,7 +19,7 @@ export function useHolidays() {
   return useApiQuery({
     queryKey: ['holidays'],
     queryFn: () => fetchAll<Holiday>('/holidays'),
-    meta: { saved: true },
+    saved: { worth: 'essential' },
   });
 }
 
@@ -28,6 +28,6 @@ export function useLeaveTypes() {
   return useApiQuery({
     queryKey: ['leave-types'],
     queryFn: () => fetchAll<LeaveType>('/leave-types'),
-    meta: { saved: true },
+    saved: { worth: 'essential' },
   });
 }

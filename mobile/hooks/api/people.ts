@@ -1,7 +1,8 @@
 import type { Page } from '@employee-leave/core/schemas/lists';
-import type { Person } from '@employee-leave/core/schemas/people';
+import type { Person, PersonDetails } from '@employee-leave/core/schemas/people';
 
-import { usePagedQuery } from './queries';
+import { api } from './client';
+import { useApiQuery, usePagedQuery } from './queries';
 
 const sources = {
   colleagues: { url: '/colleagues' },
@@ -20,5 +21,14 @@ export function usePeopleSearch(source: PeopleSource, search: string) {
     params: { ...filter, q: search || undefined },
     saved: search === '',
     keepWhileLoading: true,
+  });
+}
+
+/** For the person themselves, their superior and admins. */
+export function usePersonDetails(id: string, { enabled = true } = {}) {
+  return useApiQuery({
+    queryKey: ['person', id],
+    queryFn: () => api.get<PersonDetails>(`/people/${encodeURIComponent(id)}`),
+    enabled,
   });
 }

@@ -19,7 +19,10 @@ async function startUpload() {
       config.signal.addEventListener('abort', () => reject(new CanceledError()));
     });
   });
-  sendPhoto({ uri: 'file:///photo.webp', controller: new AbortController(), onProgress() {} }).then(
+  sendPhoto(
+    { uri: 'file:///photo.webp', controller: new AbortController(), onProgress() {} },
+    'key',
+  ).then(
     () => (wire.outcome = 'saved'),
     (error) => (wire.outcome = error.code),
   );

@@ -3,9 +3,7 @@ import type { User } from '@employee-leave/core/schemas/people';
 import { uploadPart } from '@/utils/picture-store';
 
 import { ApiError } from './api-error';
-import { api, call } from './client';
-import { useShowSaved } from './me';
-import { useChange } from './queries';
+import { api, call, keyHeader, settleWrite, type Write } from './client';
 
 const STALLED_AFTER_MS = 15_000;
 // Progress counts the bytes handed to the system, which may hold a whole photo before sending it.
@@ -18,7 +16,10 @@ interface PhotoUpload {
 }
 
 /** Has no time limit as a whole, so that it can finish on a weak signal, but gives up when stalled. */
-export async function sendPhoto({ uri, controller, onProgress }: PhotoUpload): Promise<User> {
+export async function sendPhoto(
+  { uri, controller, onProgress }: PhotoUpload,
+  key: string,
+): Promise<User> {
   const data = new FormData();
   data.append('photo', await uploadPart(uri));
 
@@ -36,7 +37,7 @@ export async function sendPhoto({ uri, controller, onProgress }: PhotoUpload): P
       url: '/me/photo',
       data,
       // Android refuses a form under the type that axios would give it. A browser sets its own.
-      headers: { 'Content-Type': 'multipart/form-data' },
+      headers: { 'Content-Type': 'multipart/form-data', ...keyHeader(key) },
       timeout: 0,
       signal: controller.signal,
       onUploadProgress: ({ progress = 0, bytes }) => {
@@ -54,15 +55,9 @@ export async function sendPhoto({ uri, controller, onProgress }: PhotoUpload): P
   }
 }
 
-export function useUploadPhoto() {
-  const showSaved = useShowSaved();
-  return useChange(sendPhoto, ({ photoUrl }) => showSaved({ photoUrl }));
-}
+export const photoUpload = (upload: PhotoUpload): Write<User> => ({
+  send: (key) => sendPhoto(upload, key),
+  settle: settleWrite,
+});
 
-export function useRemovePhoto() {
-  const showSaved = useShowSaved();
-  return useChange<void, User>(
-    () => api.delete('/me/photo'),
-    () => showSaved({ photoUrl: null }),
-  );
-}
+export const photoRemoval = () => api.delete<User>('/me/photo');

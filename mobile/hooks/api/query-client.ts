@@ -1,12 +1,12 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import type { ApiError } from './api-error';
+import type { Saving } from './offline-copy';
 
 declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ApiError;
-    /** Only queries marked `saved` are kept on the device. */
-    queryMeta: { saved?: boolean };
+    queryMeta: { saved?: Saving };
   }
 }
 
@@ -15,8 +15,6 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // Saved data must outlive the screens that show it. Reconnecting is the retry.
       queries: { gcTime: Infinity, retry: false },
-      // A change is sent now or fails now; nothing is queued.
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

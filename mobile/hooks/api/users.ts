@@ -3,18 +3,23 @@ import type {
   Invitation,
   InvitedUser,
   IssuedCode,
+  LeftToSettle,
+  MovedReports,
+  Person,
+  ReportsMove,
   User,
   UserChanges,
 } from '@employee-leave/core/schemas/people';
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/auth/account';
-import { signOut } from '@/hooks/auth/sign-out';
 
 import { api } from './client';
 import { useListedItem, useListEdits } from './list-edits';
 import { meKey } from './me';
-import { useApiQuery, useChange, usePagedQuery } from './queries';
+import { useApiQuery, usePagedQuery } from './queries';
+import { signOut } from './sign-out';
+import { useChange } from './writes/useChange';
 
 const KEY = 'users';
 const detailKey = (id: string) => [KEY, 'detail', id];
@@ -36,17 +41,37 @@ export function useUser(id: string) {
   return { query, user: query.data ?? listed };
 }
 
-export function useInviteUser() {
-  return useChange((invitation: Invitation) => api.post<InvitedUser>('/admin/users', invitation));
+export function useLeftToSettle(id: string) {
+  return useApiQuery({
+    queryKey: [KEY, 'left-to-settle', id],
+    queryFn: () => api.get<LeftToSettle>(`${pathOf(id)}/left-to-settle`),
+  });
 }
 
-export function useChangeUser(id: string) {
+export function useInviteUser() {
+  return useChange({
+    write: (invitation: Invitation) => api.post<InvitedUser>('/admin/users', invitation),
+    saved: ({ fullName }) =>
+      `${fullName} was invited. For their code, issue a new one on their page.`,
+    notSaved: ({ fullName }) => `${fullName} was not invited`,
+    showsResult: true,
+  });
+}
+
+function describeChange({ active }: UserChanges): string {
+  if (active === undefined) return 'saved';
+  return active ? 'reactivated' : 'deactivated';
+}
+
+export function useChangeUser({ id, fullName }: Person) {
   const queryClient = useQueryClient();
   const { me } = useAccount();
   const { replace } = useListEdits<User>(KEY);
-  return useChange(
-    (changes: UserChanges) => api.patch<User>(pathOf(id), changes),
-    (user) => {
+  return useChange({
+    write: (changes: UserChanges) => api.patch<User>(pathOf(id), changes),
+    saved: (changes) => `User ${describeChange(changes)}`,
+    notSaved: (changes) => `${fullName} was not ${describeChange(changes)}`,
+    onSaved: (user) => {
       queryClient.setQueryData(detailKey(id), user);
       replace(user);
       if (user.id !== me.id) return;
@@ -54,9 +79,22 @@ export function useChangeUser(id: string) {
       if (user.active) queryClient.setQueryData(meKey, user);
       else void signOut('You deactivated your account. An administrator can reactivate it.');
     },
-  );
+  });
 }
 
-export function useIssueCode(id: string) {
-  return useChange<void, IssuedCode>(() => api.post(`${pathOf(id)}/code`));
+export function useMoveReports({ id, fullName }: Person) {
+  return useChange({
+    write: (move: ReportsMove) => api.post<MovedReports>(`${pathOf(id)}/move-reports`, move),
+    saved: 'Reports moved',
+    notSaved: `${fullName}'s reports were not moved`,
+  });
+}
+
+export function useIssueCode({ id, fullName }: Person) {
+  return useChange({
+    write: () => api.post<IssuedCode>(`${pathOf(id)}/code`),
+    saved: `A code for ${fullName} was issued but not shown. Issue another on their page.`,
+    notSaved: `No new code was issued for ${fullName}`,
+    showsResult: true,
+  });
 }

@@ -1,3 +1,4 @@
+import type { User } from '@employee-leave/core/schemas/people';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
@@ -29,9 +30,12 @@ function hashPin(pin: string, salt: string): Promise<string> {
   return digestStringAsync(CryptoDigestAlgorithm.SHA256, `${salt}:${pin}`);
 }
 
-/** After a full sign-in: keeps a PIN that still works, and otherwise lets the user choose one. */
-export async function preparePin(userId: string) {
-  if (triesLeftOf(await load(userId).catch(() => null)) > 0) return;
+/**
+ * After a full sign-in: keeps a PIN that still works, and otherwise lets the user choose one.
+ * Someone without a password came in by a one-time code, and may have forgotten the PIN too.
+ */
+export async function preparePin({ id: userId, needsPassword }: User) {
+  if (!needsPassword && triesLeftOf(await load(userId).catch(() => null)) > 0) return;
   await store({ userId, salt: '', hash: null, failedAttempts: 0 });
 }
 

@@ -15,7 +15,7 @@ import { balance, colleague, leaveRequest, user } from '@/testing/fixtures';
 import { page, SERVER, standIn } from '@/testing/stand-in';
 
 import { saveServerAddress } from './server-address';
-import { signOut } from './sign-out';
+import { signOut } from '../api/sign-out';
 
 const throttledSaves = () => act(() => new Promise((resolve) => setTimeout(resolve, 500)));
 const keystoreFailure = () => {

@@ -3,13 +3,12 @@ import type { User } from '@employee-leave/core/schemas/people';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { ApiError } from '@/hooks/api/api-error';
-import { wipeSavedData } from '@/hooks/api/saved-data';
 import { secretStore } from '@/utils/secret-store';
 
 import { preparePin } from './pin';
 import { readRecord, writeRecord } from './secret-record';
 import { loadServerAddress } from './server-address';
+import { wipeStoredData } from './stored-data';
 
 const KEY = 'session';
 
@@ -36,10 +35,10 @@ export const useSessionStore = create<SessionState>(() => ({
 const orNull = () => null;
 const readSession = () => readRecord(KEY, storedSession).catch(orNull);
 
-async function takeUp(session: Session | null) {
+async function switchTo(session: Session | null) {
   useSessionStore.setState({ session, signedInAs: undefined, notice: undefined });
   // A sign-out that was cut short may have left saved data behind.
-  if (!session) await wipeSavedData();
+  if (!session) await wipeStoredData();
 }
 
 /** Never fails: a device that cannot give its session back starts at sign-in. */
@@ -48,7 +47,7 @@ export async function restoreSession() {
     loadServerAddress().catch(orNull),
     secretStore.open().then(readSession, orNull),
   ]);
-  await takeUp(session);
+  await switchTo(session);
   useSessionStore.setState({ restored: true, server: session?.server ?? server });
 }
 
@@ -56,22 +55,19 @@ export async function restoreSession() {
 export function followOtherTabs() {
   return secretStore.onChangeElsewhere(KEY, async () => {
     const session = await readSession();
-    if (session?.token !== useSessionStore.getState().session?.token) await takeUp(session);
+    if (session?.token !== useSessionStore.getState().session?.token) await switchTo(session);
   });
 }
 
+/** Fails if the device cannot store the session. */
 export async function beginSession({ token, user }: SignedIn) {
   const { server } = useSessionStore.getState();
   if (!server) throw new Error('A session needs a server');
   const session = { server, token, userId: user.id };
   // A photo that was on its way at the last sign-out has reached the cache since.
-  await wipeSavedData();
-  try {
-    await preparePin(user.id);
-    await writeRecord(KEY, session);
-  } catch {
-    throw new ApiError('internal', 'This device could not store your sign-in. Check its storage.');
-  }
+  await wipeStoredData();
+  await preparePin(user);
+  await writeRecord(KEY, session);
   useSessionStore.setState({ session, signedInAs: user, notice: undefined });
 }
 
@@ -82,8 +78,8 @@ export async function endSession(notice?: string) {
   useSessionStore.setState({ session: null, signedInAs: undefined, notice });
   const stored = await readSession();
   // Another tab has signed in since, and what is stored is theirs.
-  if (stored && stored.token !== session.token) return takeUp(stored);
-  await Promise.all([secretStore.erase(KEY).catch(orNull), wipeSavedData()]);
+  if (stored && stored.token !== session.token) return switchTo(stored);
+  await Promise.all([secretStore.erase(KEY).catch(orNull), wipeStoredData()]);
 }
 
 /** Asks the store too, since a tab that slept has not yet heard what the others did. */

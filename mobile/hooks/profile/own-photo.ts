@@ -1,6 +1,5 @@
 import { create } from 'zustand';
 
-import type { ApiError } from '@/hooks/api/api-error';
 import { useSessionStore } from '@/hooks/auth/session';
 import { deletePicture } from '@/utils/picture-store';
 
@@ -11,8 +10,12 @@ export interface Upload {
   /** From 0 to 1. */
   progress: number;
   controller: AbortController;
-  /** Set while the picture waits for Retry. */
-  failure?: ApiError;
+  /** The user has asked to stop. It may have arrived all the same. */
+  cancelled?: boolean;
+  /** No answer came, and the server has yet to say whether it arrived. */
+  unconfirmed?: boolean;
+  /** Why it is known not to be saved. Set while the picture waits for Retry. */
+  failure?: string;
 }
 
 interface OwnPhoto {
@@ -20,9 +23,9 @@ interface OwnPhoto {
   picked?: string;
   upload?: Upload;
   /** The last upload, shown from memory so that nothing flickers while its new address loads. */
-  sent?: { photoUrl: string | null; uri: string };
-  working?: 'picking' | 'preparing' | 'removing';
-  /** Why the last step changed nothing, and whether the phone's settings can mend that. */
+  sent?: { photoUrl: string | null; uri?: string };
+  working?: 'picking' | 'preparing' | 'removing' | 'unconfirmed removal';
+  /** Why the last pick gave no picture, and whether the phone's settings can mend that. */
   notice?: { message: string; inSettings?: boolean };
 }
 
@@ -50,8 +53,8 @@ useSessionStore.subscribe(({ session }, before) => {
   useOwnPhoto.setState({}, true);
 });
 
-/** A setter for slow work. Once this session has ended it changes nothing, and answers false. */
-export function whileSignedIn() {
+/** Gives a setter for slow work. Once this session has ended, it changes nothing and returns false. */
+export function setterForThisSession() {
   const { session } = useSessionStore.getState();
   return (changes: Partial<OwnPhoto>): boolean => {
     const current = !!session && session.token === useSessionStore.getState().session?.token;

@@ -6,7 +6,7 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { deleteOriginals, deletePicture } from '@/utils/picture-store';
 
-import { PHOTO_SIDE, PickFailure, type PhotoSource, type Pick } from './picking';
+import { PHOTO_SIDE, PickFailure, type PhotoSource, type PickPicture } from './picking';
 
 const MAX_UPLOAD_BYTES = 300_000;
 
@@ -69,7 +69,7 @@ async function prepare(result: ImagePicker.ImagePickerResult, onChosen: () => vo
 }
 
 /** Picks and crops with the system's screens, and gives a small square file. */
-export function pickFrom(source: PhotoSource): Pick {
+export function pickFrom(source: PhotoSource): PickPicture {
   return async (onChosen) => {
     const { ask, open, denied } = sources[source];
     if (!(await ask()).granted) throw new PickFailure(denied, true);
@@ -82,7 +82,7 @@ export function pickFrom(source: PhotoSource): Pick {
 }
 
 /** What was picked while Android ended the app behind its picker. */
-export const interruptedPick: Pick = async (onChosen) => {
+export const interruptedPick: PickPicture = async (onChosen) => {
   const result = await ImagePicker.getPendingResultAsync();
   return result && 'assets' in result ? prepare(result, onChosen) : undefined;
 };

@@ -1,4 +1,4 @@
-import { useOwnPhoto, whileSignedIn } from './own-photo';
+import { useOwnPhoto, setterForThisSession } from './own-photo';
 
 export type PhotoSource = 'library' | 'camera';
 
@@ -15,12 +15,15 @@ export class PickFailure extends Error {
   }
 }
 
-/** Gives a picture's address, or nothing if the user cancelled. It says when its picker has closed. */
-export type Pick = (onChosen: () => void) => Promise<string | undefined>;
+/**
+ * Gives a picture's address, or nothing if the user cancelled. It calls `onChosen` when the picker
+ * has closed and the picture is being prepared.
+ */
+export type PickPicture = (onChosen: () => void) => Promise<string | undefined>;
 
 /** Runs a pick, and records how it ended. True when a picture now waits to be confirmed. */
-export async function runPick(pick: Pick): Promise<boolean> {
-  const update = whileSignedIn();
+export async function runPick(pick: PickPicture): Promise<boolean> {
+  const update = setterForThisSession();
   useOwnPhoto.setState({ working: 'picking', notice: undefined });
   try {
     const picked = await pick(() => update({ working: 'preparing' }));

@@ -1,34 +1,28 @@
 import { phoneEntry, readPhone, type PhoneEntry } from '@employee-leave/core/phone';
-import type { ProfileChanges } from '@employee-leave/core/schemas/people';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
-import { toApiError } from '@/hooks/api/api-error';
-import { useOffline } from '@/hooks/api/connection';
 import { useSaveProfile } from '@/hooks/api/me';
 import { useAccount } from '@/hooks/auth/account';
 import { useSchemaForm, type FieldBinding, type Submission } from '@/hooks/useSchemaForm';
 
 import { readDraft, updateDraft } from './draft';
-import { changesSchema, noEdits } from './profile-edits';
+import { changesFrom, noEdits } from './profile-edits';
 
 /** The name and phone form. An untouched field shows the latest saved value, a touched one never. */
 export function useProfileForm(onSaved: () => void) {
   const { me, org } = useAccount();
-  const offline = useOffline();
-  const saveProfile = useSaveProfile().mutateAsync;
-  const [unconfirmed, setUnconfirmed] = useState<ProfileChanges>({});
-  const schema = useMemo(() => changesSchema(unconfirmed), [unconfirmed]);
-
-  async function save(changes: ProfileChanges) {
-    try {
-      await saveProfile(changes);
-    } catch (error) {
-      if (toApiError(error).isConnectionFailure) setUnconfirmed({ ...unconfirmed, ...changes });
-      throw error;
-    }
-  }
-
-  const form = useSchemaForm({ defaultValues: noEdits, schema, onSubmit: save, onDone: onSaved });
+  const schema = changesFrom(me);
+  const form = useSchemaForm({
+    defaultValues: noEdits,
+    schema,
+    change: useSaveProfile(),
+    keepsLaterEdits: true,
+    onDone() {
+      // The screen stays open if a photo is being cropped on top of it.
+      form.restart(noEdits);
+      onSaved();
+    },
+  });
   const edits = form.values;
   const { data: changes } = schema.safeParse(edits);
   const unsaved = form.hasUnsavedChanges && (!changes || Object.keys(changes).length > 0);
@@ -48,15 +42,13 @@ export function useProfileForm(onSaved: () => void) {
   const name: FieldBinding<string> = {
     ...nameField,
     value: edits.fullName?.text ?? me.fullName,
-    onChange: (text) => nameField.onChange({ was: me.fullName, ...edits.fullName, text }),
+    onChange: (text) => nameField.onChange({ text }),
   };
 
   const phoneField = form.field('phone');
   const phone: FieldBinding<PhoneEntry> = {
     ...phoneField,
     value: edits.phone ?? phoneEntry(me.phone, org.country),
-    onChange: ({ text, country }) =>
-      phoneField.onChange({ was: me.phone, ...edits.phone, text, country }),
     onBlur: leavePhone,
   };
 
@@ -73,15 +65,15 @@ export function useProfileForm(onSaved: () => void) {
 
   const submission: Submission = {
     ...form,
-    hasUnsavedChanges: unsaved,
+    hasUnsavedChanges: unsaved || form.status === 'sending' || form.status === 'unconfirmed',
     submit() {
       // The return key gets here even while the button is disabled.
-      if (!unsaved || offline) return;
+      if (!unsaved) return;
       // Formatting during the call would look like a further edit.
       leavePhone();
       form.submit();
     },
   };
   const discard = () => updateDraft(me.id, { edits: undefined });
-  return { submission, name, phone, discard };
+  return { submission, canSave: unsaved, name, phone, discard };
 }

@@ -4,26 +4,20 @@ import { z } from 'zod';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField, verbatim } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
-import { ApiError } from '@/hooks/api/api-error';
-import { fetchHealth } from '@/hooks/api/auth';
-import { saveServerAddress } from '@/hooks/auth/server-address';
+import { useChooseServer } from '@/hooks/api/auth';
 import { useSessionStore } from '@/hooks/auth/session';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { typedServerAddress } from '@/utils/typed-server-address';
 
 const schema = z.object({ address: typedServerAddress });
 
-async function connect({ address }: z.infer<typeof schema>) {
-  const health = await fetchHealth(address).catch(() => undefined);
-  if (typeof health?.needsSetup !== 'boolean') {
-    throw new ApiError('invalid', `No Employee Leave server answered at ${address}`, 'address');
-  }
-  await saveServerAddress(address);
-  useSessionStore.setState({ server: address });
-}
-
 function ServerForm({ address, onDone }: { address: string; onDone: () => void }) {
-  const form = useSchemaForm({ defaultValues: { address }, schema, onSubmit: connect, onDone });
+  const form = useSchemaForm({
+    defaultValues: { address },
+    schema,
+    change: useChooseServer(),
+    onDone,
+  });
   return (
     <>
       <TextField

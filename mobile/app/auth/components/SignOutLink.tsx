@@ -1,6 +1,7 @@
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import { useMe } from '@/hooks/api/me';
-import { signOut, signOutAndErasePin } from '@/hooks/auth/sign-out';
+import { signOut, signOutAndErasePin } from '@/hooks/api/sign-out';
+
+import { useSignOutEffect } from './useSignOutEffect';
 
 interface Props {
   label?: string;
@@ -10,9 +11,7 @@ interface Props {
 
 /** Asks first: it sits beside the keys, and there may be no signal or password to come back with. */
 export function SignOutLink({ label = 'Sign out', erasePinOf }: Props) {
-  const wayBack = useMe().data?.needsPassword
-    ? 'Your code is used and you have no password yet, so you will need a new code from your administrator.'
-    : 'Signing in needs a connection and a password.';
+  const effect = useSignOutEffect();
   const pin = erasePinOf ? 'You then choose a new PIN.' : '';
   return (
     <ConfirmButton
@@ -21,7 +20,7 @@ export function SignOutLink({ label = 'Sign out', erasePinOf }: Props) {
       worksOffline
       question={{
         title: erasePinOf ? 'Sign out and reset your PIN?' : 'Sign out?',
-        message: `The data saved on this device is cleared. ${wayBack} ${pin}`.trim(),
+        message: `${effect} ${pin}`.trim(),
         confirmLabel: 'Yes, sign out',
       }}
       onConfirm={() => (erasePinOf ? signOutAndErasePin(erasePinOf) : signOut())}

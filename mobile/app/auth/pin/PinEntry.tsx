@@ -28,13 +28,15 @@ interface Props {
   title: string;
   subtitle?: string;
   error?: string;
+  /** Shown where the error would be, while there is none. */
+  note?: string;
   /** No key counts until this settles, so that two checks never run at once. */
   onComplete: (pin: string) => Promise<void> | void;
   /** Under the keypad. */
   children?: ReactNode;
 }
 
-export function PinEntry({ title, subtitle, error, onComplete, children }: Props) {
+export function PinEntry({ title, subtitle, error, note, onComplete, children }: Props) {
   // Keys can arrive faster than renders, so the digits are read from a ref.
   const digits = useRef('');
   const [length, setLength] = useState(0);
@@ -74,7 +76,7 @@ export function PinEntry({ title, subtitle, error, onComplete, children }: Props
       <Heading size={roomy ? 'display' : 'title'} tone="navy" className="text-center">
         {title}
       </Heading>
-      <Text tone="soft" className="text-center">
+      <Text tone="soft" numberOfLines={2} className="max-w-full text-center">
         {subtitle}
       </Text>
       <View
@@ -92,6 +94,11 @@ export function PinEntry({ title, subtitle, error, onComplete, children }: Props
       </View>
       <View className="min-h-9 max-w-full justify-center">
         <ErrorText message={failure ?? error} />
+        {!failure && !error && !!note && (
+          <Text size="small" tone="amber">
+            {note}
+          </Text>
+        )}
       </View>
       <Keypad onKey={onKey} roomy={roomy} />
       {children}

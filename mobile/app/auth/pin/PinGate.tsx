@@ -1,12 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AwayCover } from '@/components/ui/AwayCover';
 import { dismissConfirmation } from '@/components/ui/Toast';
 import { useMe } from '@/hooks/api/me';
+import { useForgetSeenWrites } from '@/hooks/api/writes/untold';
 import { AwayContext, LockedContext, useLock } from '@/hooks/auth/lock';
+import { deleteSharedFiles } from '@/utils/share';
 
 import { SignOutLink } from '../components/SignOutLink';
 import { ChoosePin } from './ChoosePin';
@@ -46,6 +48,9 @@ function noteTouch() {
 /** The one place that enforces the lock. The app stays mounted beneath it, so nothing typed is lost. */
 export function PinGate({ userId, children }: { userId: string; children: ReactNode }) {
   const { locked, away, unlock } = useLock();
+  useForgetSeenWrites(!locked && !away);
+  // At each lock and unlock, and at signing out.
+  useEffect(() => deleteSharedFiles, [locked]);
   return (
     <>
       <LockedContext value={locked}>

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { checkPin, MAX_PIN_ATTEMPTS } from '@/hooks/auth/pin';
-import { lockOut } from '@/hooks/auth/sign-out';
+import { lockOut } from '@/hooks/api/sign-out';
 import { haptics } from '@/utils/haptics';
 
 import { SignOutLink } from '../components/SignOutLink';
@@ -23,6 +23,7 @@ interface Props {
 /** Asks for the saved PIN. The last wrong try ends the session. */
 export function VerifyPin({ userId, title, subtitle, onVerified, setUp, children }: Props) {
   const [status, setStatus] = usePinStatus(userId);
+  const [wasWrong, setWasWrong] = useState(false);
   if (!status) return null;
   if (status.awaitsChoice) return setUp;
 
@@ -31,15 +32,20 @@ export function VerifyPin({ userId, title, subtitle, onVerified, setUp, children
     if (right) return onVerified();
     haptics.failure();
     if (triesLeft === 0) return lockOut(userId);
+    setWasWrong(true);
     setStatus({ awaitsChoice: false, triesLeft });
   }
 
   const { triesLeft } = status;
-  const warning = `Wrong PIN. ${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
+  const tries =
+    triesLeft < MAX_PIN_ATTEMPTS
+      ? `${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`
+      : undefined;
   return (
     <PinEntry
       {...{ title, subtitle, onComplete }}
-      error={triesLeft < MAX_PIN_ATTEMPTS ? warning : undefined}
+      note={tries}
+      error={wasWrong && tries ? `Wrong PIN. ${tries}` : undefined}
     >
       <View className="flex-row flex-wrap justify-center gap-x-2">
         <SignOutLink label="Forgot your PIN?" erasePinOf={userId} />

@@ -6,7 +6,7 @@ import {
   pinStatus,
   type PinStatus,
 } from '@/hooks/auth/pin';
-import { signOutAndErasePin } from '@/hooks/auth/sign-out';
+import { signOutAndErasePin } from '@/hooks/api/sign-out';
 
 const PIN_GONE = 'Your PIN no longer works on this device. Sign in again to choose a new one.';
 

@@ -21,7 +21,13 @@ const sections = [
     route: 'Allowances',
     icon: 'hourglass-outline',
     title: 'Allowances',
-    subtitle: 'Annual days by person and year',
+    subtitle: 'Annual days, and how many carry over',
+  },
+  {
+    route: 'OrganisationCalendar',
+    icon: 'calendar-outline',
+    title: 'Calendar',
+    subtitle: 'Who is away, and the month for payroll',
   },
   {
     route: 'Shifts',
@@ -45,7 +51,7 @@ const sections = [
     route: 'Organisation',
     icon: 'business-outline',
     title: 'Organisation',
-    subtitle: 'Name, weekend, time zone and country',
+    subtitle: 'Name, working week, time zone and country',
   },
 ] as const;
 

@@ -15,6 +15,16 @@ export const adminRoutes = {
     linking: 'admin/users/:id/edit',
     options: formOptions,
   },
+  Deactivate: {
+    screen: onDemand((screens) => screens.DeactivateScreen),
+    linking: 'admin/users/:id/deactivate',
+    options: formOptions,
+  },
+  MoveReports: {
+    screen: onDemand((screens) => screens.MoveReportsScreen),
+    linking: 'admin/users/:id/move-reports',
+    options: formOptions,
+  },
   Allowances: {
     screen: onDemand((screens) => screens.AllowancesScreen),
     linking: 'admin/allowances',
@@ -22,6 +32,11 @@ export const adminRoutes = {
   Allowance: {
     screen: onDemand((screens) => screens.AllowanceScreen),
     linking: { path: 'admin/users/:id/allowances/:year', parse: { year: Number } },
+    options: formOptions,
+  },
+  CarryLimit: {
+    screen: onDemand((screens) => screens.CarryLimitScreen),
+    linking: { path: 'admin/carry-limits/:year', parse: { year: Number } },
     options: formOptions,
   },
   LeaveTypes: {

@@ -1,6 +1,7 @@
 export { AdminScreen } from './AdminScreen';
 export { AllowanceScreen } from './allowances/AllowanceScreen';
 export { AllowancesScreen } from './allowances/AllowancesScreen';
+export { CarryLimitScreen } from './allowances/CarryLimitScreen';
 export { HolidaysScreen } from './holidays/HolidaysScreen';
 export { NewHolidayScreen } from './holidays/NewHolidayScreen';
 export { EditLeaveTypeScreen, NewLeaveTypeScreen } from './leave-types/LeaveTypeScreens';
@@ -8,7 +9,9 @@ export { LeaveTypesScreen } from './leave-types/LeaveTypesScreen';
 export { OrganisationScreen } from './organisation/OrganisationScreen';
 export { NewShiftScreen } from './shifts/NewShiftScreen';
 export { ShiftsScreen } from './shifts/ShiftsScreen';
+export { DeactivateScreen } from './users/DeactivateScreen';
 export { EditUserScreen } from './users/EditUserScreen';
 export { InviteScreen } from './users/InviteScreen';
+export { MoveReportsScreen } from './users/MoveReportsScreen';
 export { UserScreen } from './users/UserScreen';
 export { UsersScreen } from './users/UsersScreen';

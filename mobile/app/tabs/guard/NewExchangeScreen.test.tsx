@@ -3,23 +3,17 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { choose, openApp, press } from '@/testing/app-driver';
+import { choosePerson } from '@/testing/choose-person';
 import { colleague, employee, superior } from '@/testing/fixtures';
+import { shiftOf } from '@/testing/fixtures/guard';
 import { standIn } from '@/testing/stand-in';
-
-const shiftOf = ({ id: userId }, day) => ({
-  id: `00000000-0000-4000-8000-0000000002${day}`,
-  userId,
-  post: 'Main gate',
-  startsAt: `2027-03-${day}T06:00:00.000Z`,
-  endsAt: `2027-03-${day}T14:00:00.000Z`,
-});
 
 const mine = shiftOf(employee, 10);
 const colleagues = shiftOf(colleague, 11);
 const superiors = shiftOf(superior, 12);
 
 beforeEach(async () => {
-  standIn.data.shifts = [mine, colleagues, superiors];
+  standIn.data.shifts = [mine, colleagues, superiors, shiftOf(employee, 13, { inExchange: true })];
   await openApp();
   await press('Guard exchange');
   await choose('Your shift', mine.id);
@@ -27,10 +21,10 @@ beforeEach(async () => {
 
 test('choosing another colleague clears their shift', async () => {
   standIn.on('POST /guard-exchanges', () => ({}));
-  await choose('Colleague', colleague.id);
+  await choosePerson('Colleague', colleague.fullName);
   await waitFor(() => expect(screen.queryByText('Loading shifts…')).toBeNull());
   await choose('Their shift', colleagues.id);
-  await choose('Colleague', superior.id);
+  await choosePerson('Colleague', superior.fullName);
   await press('Request exchange');
   expect(await screen.findByText("Choose one of your colleague's shifts")).toBeOnTheScreen();
 
@@ -45,7 +39,7 @@ test('choosing another colleague clears their shift', async () => {
 test("a colleague's shifts that failed to load can be fetched again", async () => {
   const read = standIn.routes['GET /guard-shifts'];
   standIn.refuse('GET /guard-shifts', { code: 'internal', message: 'Something broke' });
-  await choose('Colleague', colleague.id);
+  await choosePerson('Colleague', colleague.fullName);
   expect(await screen.findByText('Something broke')).toBeOnTheScreen();
 
   standIn.on('GET /guard-shifts', read);
@@ -58,4 +52,12 @@ test("the phone's picker has two lines for a shift, so that its post shows", asy
   if (Platform.OS === 'ios') await press(/^Your shift:/);
   const pickers = screen.UNSAFE_getAllByType(Picker).map(({ props }) => props);
   expect(pickers.find(({ prompt }) => prompt === 'Your shift').numberOfLines).toBe(2);
+});
+
+test('a shift in an open exchange is not offered', async () => {
+  if (Platform.OS === 'ios') await press(/^Your shift:/);
+  const picker = screen
+    .UNSAFE_getAllByType(Picker)
+    .find(({ props }) => props.prompt === 'Your shift');
+  expect(picker.props.children.map((item) => item.props.value)).toEqual(['', mine.id]);
 });

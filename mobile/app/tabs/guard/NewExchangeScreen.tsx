@@ -1,6 +1,6 @@
 import { id } from '@employee-leave/core/schemas/fields';
 import { newGuardExchange } from '@employee-leave/core/schemas/guard';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import { FormScreen } from '@/components/form/FormScreen';
 import { PersonField } from '@/components/form/PersonField';
@@ -9,7 +9,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { NoApproverPanel } from '@/components/ui/NoApproverPanel';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { confirmSuccess } from '@/components/ui/Toast';
 import { useRequestExchange, useUpcomingShifts } from '@/hooks/api/guard';
 import { useAccount } from '@/hooks/auth/account';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -19,7 +18,7 @@ import { ShiftField } from './components/ShiftField';
 const TITLE = 'New guard exchange';
 const NOTHING_TO_GIVE = 'An exchange needs a shift of your own. Your administrator assigns them.';
 
-const defaultValues = { requesterShiftId: '', colleagueId: '', colleagueShiftId: '', note: '' };
+const emptyExchange = { requesterShiftId: '', colleagueId: '', colleagueShiftId: '', note: '' };
 
 // The server knows the colleague by their shift.
 const schema = newGuardExchange
@@ -30,17 +29,15 @@ const schema = newGuardExchange
     note,
   }));
 
-export function NewExchangeScreen() {
+export function NewExchangeScreen({ route }: StaticScreenProps<{ shiftId?: string } | undefined>) {
   const navigation = useNavigation();
   const { me } = useAccount();
   const form = useSchemaForm({
-    defaultValues,
+    defaultValues: { ...emptyExchange, requesterShiftId: route.params?.shiftId ?? '' },
     schema,
-    onSubmit: useRequestExchange().mutateAsync,
-    onDone: () => {
-      confirmSuccess('Exchange requested');
-      navigation.navigate('Tabs', { screen: 'Guard', params: { box: 'sent' } }, { pop: true });
-    },
+    change: useRequestExchange(),
+    onDone: () =>
+      navigation.navigate('Tabs', { screen: 'Guard', params: { tab: 'sent' } }, { pop: true }),
   });
   const { field, values } = form;
   const mine = useUpcomingShifts(me.id);
@@ -82,7 +79,6 @@ export function NewExchangeScreen() {
       <PersonField
         label="Colleague"
         source="colleagues"
-        emptyLabel="Choose"
         {...field('colleagueId')}
         onChange={setColleague}
       />

@@ -11,21 +11,22 @@ import { Row } from '@/components/ui/Row';
 import { ScreenStatusBar } from '@/components/ui/Screen';
 import { useBottomClearance, usePullToRefresh } from '@/components/ui/ScrollBody';
 import { colors } from '@/constants/theme';
-import { useApprovals } from '@/hooks/api/approvals';
-import { useBalance } from '@/hooks/api/balance';
+import { useWaitingCount } from '@/hooks/api/approvals';
+import { useBalance, useBalanceStatement } from '@/hooks/api/balance';
 import { useHistory } from '@/hooks/api/leave';
+import { useHolidays, useLeaveTypes } from '@/hooks/api/org';
 import { useAccount } from '@/hooks/auth/account';
 
 import { AdministrationRow } from '../admin/components/AdministrationRow';
-import { useLeaveBasis } from '../leave/useLeavePreview';
-import { BalanceCard } from './components/BalanceCard';
+import { BalanceCard } from '../balance/components/BalanceCard';
+import { ComingUp, LeaveNews } from './components/LeaveOverview';
 import { Greeting } from './components/Greeting';
 import { RequestCounts } from './components/RequestCounts';
 import { Shortcuts } from './components/Shortcuts';
 
 function WaitingForDecision() {
   const navigation = useNavigation();
-  const waiting = useApprovals().firstPage?.total;
+  const waiting = useWaitingCount();
   if (!waiting) return null;
   return (
     <Card>
@@ -40,10 +41,13 @@ function WaitingForDecision() {
   );
 }
 
-/** Fetches what History and the leave form show, so that both open filled, also offline. */
-function Prefetch() {
+/** Fetches what History, Balance and the leave form show, so that they open filled, also offline. */
+function Prefetch({ year }: { year: number }) {
   useHistory();
-  useLeaveBasis();
+  useBalanceStatement(year);
+  useBalance(year + 1);
+  useLeaveTypes();
+  useHolidays();
   return null;
 }
 
@@ -51,11 +55,9 @@ export function HomeScreen() {
   const { me, org } = useAccount();
   const insets = useSafeAreaInsets();
   const year = yearOf(org.today);
-  const balance = useBalance(year);
   return (
     <View className="flex-1 bg-navy" style={{ paddingTop: insets.top }}>
       <ScreenStatusBar onNavy />
-      <Prefetch />
       <OfflineBanner />
       <ScrollView
         refreshControl={usePullToRefresh({ tintColor: colors.white })}
@@ -63,18 +65,22 @@ export function HomeScreen() {
       >
         <View className="gap-4 p-4 pt-6">
           <Greeting />
-          <BalanceCard year={year} query={balance} />
+          <BalanceCard year={year} />
         </View>
         <View
           className="grow gap-3 rounded-t-bar bg-page p-3.5"
           style={{ paddingBottom: useBottomClearance() }}
         >
           <Shortcuts />
+          <LeaveNews />
           {me.hasReports && <WaitingForDecision />}
           {me.role === 'admin' && <AdministrationRow />}
-          {balance.data && <RequestCounts counts={balance.data.counts} />}
+          <RequestCounts year={year} />
+          <ComingUp />
         </View>
       </ScrollView>
+      {/* Last, so that its calls queue behind those for what is on screen. */}
+      <Prefetch year={year} />
     </View>
   );
 }

@@ -1,33 +1,49 @@
+import { yearOf } from '@employee-leave/core/calendar-date';
 import { allowedLeaveDates } from '@employee-leave/core/leave/plan';
 import { newLeaveRequest, type LeaveType } from '@employee-leave/core/schemas/leave';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import type { PersonDetails } from '@employee-leave/core/schemas/people';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { DateField } from '@/components/form/DateField';
 import { FieldRow, halfRow } from '@/components/form/FormBody';
 import { FormNotLoaded } from '@/components/form/FormNotLoaded';
 import { FormScreen } from '@/components/form/FormScreen';
-import { PersonField } from '@/components/form/PersonField';
+import { HandoverField } from '@/components/form/HandoverField';
 import { SelectField } from '@/components/form/SelectField';
 import { SwitchField } from '@/components/form/SwitchField';
 import { NoteField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { NoApproverPanel } from '@/components/ui/NoApproverPanel';
-import { confirmSuccess } from '@/components/ui/Toast';
 import { useSubmitLeave } from '@/hooks/api/leave';
+import { useLeaveTypes } from '@/hooks/api/org';
+import { usePersonDetails } from '@/hooks/api/people';
 import { useAccount } from '@/hooks/auth/account';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
+import { FreeDatesNote } from './components/FreeDatesNote';
 import { PreviewPanel } from './components/PreviewPanel';
-import { useLeaveBasis, useLeavePreview } from './useLeavePreview';
+import { RecordedFor } from './components/RecordedFor';
+import { useLeavePreview } from './useLeavePreview';
 
-const TITLE = 'New leave request';
+const wording = {
+  own: { title: 'New leave request', submit: 'Submit request' },
+  recorded: { title: 'Record leave', submit: 'Record leave' },
+};
 
 const schema = newLeaveRequest.extend({ handoverUserId: z.string().transform((id) => id || null) });
 
-function LeaveForm({ types }: { types: LeaveType[] }) {
+interface Props {
+  types: LeaveType[];
+  /** Whose leave it is, unless one's own. */
+  recordedFor?: PersonDetails;
+}
+
+function LeaveForm({ types, recordedFor }: Props) {
   const navigation = useNavigation();
   const { me, org } = useAccount();
+  const words = recordedFor ? wording.recorded : wording.own;
   const form = useSchemaForm({
     defaultValues: {
       leaveTypeId: (types.find((type) => type.deductsAnnual) ?? types[0])?.id ?? '',
@@ -38,17 +54,17 @@ function LeaveForm({ types }: { types: LeaveType[] }) {
       handoverUserId: '',
     },
     schema,
-    onSubmit: useSubmitLeave().mutateAsync,
+    change: useSubmitLeave(recordedFor?.id),
     onDone: ({ items: [first] }) => {
-      confirmSuccess('Request submitted');
       navigation.dispatch(StackActions.replace('Request', { id: first?.id }));
     },
   });
   const { values, field } = form;
   const type = types.find(({ id }) => id === values.leaveTypeId);
   const deductsAnnual = type?.deductsAnnual ?? false;
-  const allowed = allowedLeaveDates(org.today, deductsAnnual);
-  const preview = useLeavePreview(values, deductsAnnual);
+  const allowed = allowedLeaveDates(org.today, deductsAnnual, !!recordedFor);
+  const sent = form.status !== 'idle' && form.status !== 'refused';
+  const preview = useLeavePreview(values, { deductsAnnual, recordedFor, sent });
 
   function setDates(startDate: string, endDate: string) {
     field('startDate').onChange(startDate);
@@ -59,11 +75,12 @@ function LeaveForm({ types }: { types: LeaveType[] }) {
   function setStart(startDate: string) {
     // A date typed digit by digit passes through years that must not drag the end along.
     const endFollows = startDate >= allowed.startDate && values.endDate < startDate;
+    if (values.halfDay) return setDates(startDate, startDate);
     setDates(startDate, endFollows ? startDate : values.endDate);
   }
 
-  // The preview only warns: its figures may be old, and after a timeout they include this request.
-  const refusals = [form.error, field('startDate').error, field('endDate').error];
+  // The preview only warns, since its figures may be old.
+  const refusals = [form.error?.message, field('startDate').error, field('endDate').error];
   const warning = refusals.includes(preview.problem?.message)
     ? undefined
     : preview.problem?.message;
@@ -71,12 +88,12 @@ function LeaveForm({ types }: { types: LeaveType[] }) {
 
   return (
     <FormScreen
-      title={TITLE}
+      title={words.title}
       form={form}
-      submitLabel="Submit request"
-      submitDisabled={!me.approver}
+      submitLabel={words.submit}
+      submitDisabled={!(recordedFor ?? me).approver}
     >
-      <NoApproverPanel />
+      {recordedFor ? <RecordedFor person={recordedFor} /> : <NoApproverPanel />}
       <SelectField
         label="Leave type"
         options={
@@ -107,12 +124,23 @@ function LeaveForm({ types }: { types: LeaveType[] }) {
         {...field('halfDay')}
       />
       {(preview.parts.length > 0 || !preview.problem) && <PreviewPanel {...preview} />}
-      <ErrorText message={form.submitting || form.canRetry ? undefined : warning} />
+      <ErrorText message={warning} />
+      <FreeDatesNote free={preview.free} />
+      {!recordedFor && (
+        <Button
+          label="See the holidays"
+          variant="link"
+          icon="sunny-outline"
+          className="-mx-3 -my-3 self-start"
+          onPress={() =>
+            navigation.navigate('YearHolidays', { year: yearOf(values.startDate || org.today) })
+          }
+        />
+      )}
       <NoteField label="Reason" {...field('reason')} />
-      <PersonField
+      <HandoverField
         label="Handover colleague (optional)"
-        source="colleagues"
-        emptyLabel="Nobody"
+        excludeId={recordedFor?.id}
         {...field('handoverUserId')}
       />
     </FormScreen>
@@ -120,7 +148,22 @@ function LeaveForm({ types }: { types: LeaveType[] }) {
 }
 
 export function NewLeaveScreen() {
-  const { types } = useLeaveBasis();
-  if (!types.data) return <FormNotLoaded title={TITLE} query={types} />;
+  const types = useLeaveTypes();
+  if (!types.data) return <FormNotLoaded title={wording.own.title} query={types} />;
   return <LeaveForm types={types.data} />;
+}
+
+export function RecordLeaveScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { me } = useAccount();
+  const types = useLeaveTypes();
+  const person = usePersonDetails(route.params.id);
+  if (!types.data || !person.data) {
+    return <FormNotLoaded title={wording.recorded.title} query={types.data ? person : types} />;
+  }
+  return (
+    <LeaveForm
+      types={types.data}
+      recordedFor={person.data.id === me.id ? undefined : person.data}
+    />
+  );
 }

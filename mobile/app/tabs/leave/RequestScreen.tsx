@@ -1,49 +1,64 @@
-import type { LeaveRequest } from '@employee-leave/core/schemas/leave';
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { LeaveRequest, LeaveRequestDetail } from '@employee-leave/core/schemas/leave';
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import { FactRow, RowCard } from '@/components/ui/Card';
-import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { NotLoaded } from '@/components/ui/EmptyState';
-import { ErrorText } from '@/components/ui/ErrorText';
 import { NoApproverPanel } from '@/components/ui/NoApproverPanel';
-import { StatusPill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SectionTitle, Text } from '@/components/ui/Text';
-import { confirmSuccess } from '@/components/ui/Toast';
 import { useOffline } from '@/hooks/api/connection';
-import { useCancelLeave, useLeaveRequest } from '@/hooks/api/leave';
+import { useLeaveRequest, useMarkSeen } from '@/hooks/api/leave';
 import { useAccount } from '@/hooks/auth/account';
 
+import { OwnerRow } from '../person/components/OwnerRow';
+import { CancelRequest } from './components/CancelRequest';
 import { leaveFacts } from './components/leave-facts';
+import { LeavePill } from './components/LeavePill';
 import { OtherParts } from './components/OtherParts';
+import { SuperiorAction } from './components/SuperiorAction';
 import { Timeline } from './components/Timeline';
 
-function CancelRequest({ request }: { request: LeaveRequest }) {
+interface Props {
+  request: LeaveRequest;
+  /** Missing while only a list has told of the request. */
+  detail?: LeaveRequestDetail;
+}
+
+function Facts({ request, detail }: Props) {
+  const navigation = useNavigation();
   const { me } = useAccount();
-  const cancel = useCancelLeave();
-  const cancellable = request.status === 'Pending' && request.userId === me.id;
-  // A cancel that timed out may have gone through after all.
-  const failure = request.status === 'Cancelled' ? undefined : cancel.error?.message;
+  const own = request.userId === me.id;
+  const decider = own ? me.approver?.fullName : detail?.superiorName;
   return (
-    <>
-      <ErrorText message={failure} />
-      {cancellable && (
-        <ConfirmButton
-          label="Cancel request"
-          variant="danger"
-          busy={cancel.isPending}
-          question={{
-            title: 'Cancel this request?',
-            message: 'This cannot be undone. You can file a new request for the same dates.',
-            confirmLabel: 'Yes, cancel it',
-            dismissLabel: 'Keep request',
-          }}
-          onConfirm={() =>
-            cancel.mutate(request.id, { onSuccess: () => confirmSuccess('Request cancelled') })
-          }
+    <RowCard>
+      {!own && (
+        <OwnerRow
+          id={request.userId}
+          name={detail?.ownerName}
+          onPress={() => navigation.navigate('Person', { id: request.userId })}
         />
       )}
+      {leaveFacts(request, detail?.handover)}
+      {request.status === 'Pending' && !!decider && <FactRow label="Waiting for" value={decider} />}
+      {!detail && !!request.decisionNote && (
+        <FactRow label="Approver's note" value={request.decisionNote} />
+      )}
+    </RowCard>
+  );
+}
+
+function OwnerActions({ request, detail }: Props) {
+  const { approver } = useAccount().me;
+  const helpers = approver ? `${approver.fullName} or an administrator` : 'an administrator';
+  return (
+    <>
+      {request.status === 'Approved' && !request.givenBack && (
+        <Text size="small" tone="soft">
+          {`Plans changed, or ill during this leave? Ask ${helpers} to give the days back.`}
+        </Text>
+      )}
+      <CancelRequest request={request} otherParts={detail?.otherParts ?? []} />
     </>
   );
 }
@@ -53,28 +68,17 @@ export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
   const { me } = useAccount();
   const offline = useOffline();
   const { query, request, detail } = useLeaveRequest(route.params.id);
-  const awaitsMyApprover = request?.status === 'Pending' && request.userId === me.id;
+  useMarkSeen(query);
+  const own = request?.userId === me.id;
   return (
-    <Screen
-      title="Leave request"
-      exit="back"
-      action={request && <StatusPill status={request.status} />}
-    >
+    <Screen title="Leave request" exit="back" action={request && <LeavePill request={request} />}>
       {request ? (
         <ScrollBody key={request.id}>
-          {awaitsMyApprover && <NoApproverPanel />}
-          <RowCard>
-            {leaveFacts(request, detail?.handover)}
-            {awaitsMyApprover && me.approver && (
-              <FactRow label="Waiting for" value={me.approver.fullName} />
-            )}
-            {!detail && !!request.decisionNote && (
-              <FactRow label="Approver's note" value={request.decisionNote} />
-            )}
-          </RowCard>
+          {own && request.status === 'Pending' && <NoApproverPanel />}
+          <Facts request={request} detail={detail} />
           <OtherParts
             parts={detail?.otherParts ?? []}
-            onOpen={(id) => navigation.navigate('Request', { id })}
+            onOpen={(id) => navigation.dispatch(StackActions.push('Request', { id }))}
           />
           <SectionTitle>Timeline</SectionTitle>
           {detail && <Timeline events={detail.timeline} />}
@@ -86,11 +90,12 @@ export function RequestScreen({ route }: StaticScreenProps<{ id: string }>) {
             ) : (
               <NotLoaded query={query} />
             ))}
-          <CancelRequest request={request} />
+          {own && <OwnerActions request={request} detail={detail} />}
         </ScrollBody>
       ) : (
         <NotLoaded query={query} />
       )}
+      {request && !own && <SuperiorAction request={request} canGiveBack={!!detail?.canGiveBack} />}
     </Screen>
   );
 }

@@ -1,16 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { Screen } from '@/components/ui/Screen';
 import { useOwnPhoto } from '@/hooks/profile/own-photo';
-import { usePhotoSaving } from '@/hooks/profile/usePhotoSaving';
+import { usePhotoSaving, watchUpload } from '@/hooks/profile/usePhotoSaving';
 
+import { DOUBLE_TAP_MS } from './components/double-tap';
 import { PhotoReview } from './components/PhotoReview';
 
 const question = {
   title: 'Discard this photo?',
-  message: 'It has not been saved.',
+  message: 'Your profile stays as it is now.',
   confirmLabel: 'Discard',
   dismissLabel: 'Keep editing',
 };
@@ -22,11 +23,15 @@ export function NewPhotoScreen() {
   const [picked] = useState(useOwnPhoto.getState().picked);
   const [confirmed, setConfirmed] = useState(false);
   const waiting = !!picked && !confirmed;
+  // The screen beneath shows a quick failure as soon as this one has closed.
+  useFocusEffect(watchUpload);
 
   // Also leaves when the address was opened with nothing picked.
   useEffect(() => {
-    if (!waiting) navigation.goBack();
-  }, [waiting, navigation]);
+    if (waiting) return;
+    const timer = setTimeout(() => navigation.goBack(), confirmed ? DOUBLE_TAP_MS : 0);
+    return () => clearTimeout(timer);
+  }, [waiting, confirmed, navigation]);
 
   function confirm(uri: string) {
     setConfirmed(true);
@@ -35,7 +40,7 @@ export function NewPhotoScreen() {
 
   return (
     <Screen title="New photo" header="light" exit="close">
-      {!!picked && <PhotoReview uri={picked} onConfirm={confirm} />}
+      {!!picked && <PhotoReview uri={picked} confirmed={confirmed} onConfirm={confirm} />}
       <DiscardGuard
         active={waiting}
         question={question}

@@ -2,6 +2,7 @@ import { formatPhone } from '@employee-leave/core/phone';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useSignOutEffect } from '@/app/auth/components/useSignOutEffect';
 import { FactRow, RowCard } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
@@ -9,15 +10,14 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useAccount } from '@/hooks/auth/account';
-import { signOut } from '@/hooks/auth/sign-out';
-import { useOwnPhoto } from '@/hooks/profile/own-photo';
+import { signOut } from '@/hooks/api/sign-out';
 
 import { HeroCard } from './components/HeroCard';
 
 export function ProfileScreen() {
   const navigation = useNavigation();
   const { me } = useAccount();
-  const hasUnsentPhoto = useOwnPhoto(({ upload }) => !!upload);
+  const signOutEffect = useSignOutEffect();
   const [asking, setAsking] = useState(false);
   return (
     <Screen title="Profile" header="light">
@@ -43,15 +43,16 @@ export function ProfileScreen() {
           <Row
             title="Sign out"
             leading={<Icon name="log-out-outline" />}
-            onPress={hasUnsentPhoto ? () => setAsking(true) : signOut}
+            onPress={() => setAsking(true)}
           />
         </RowCard>
       </ScrollBody>
       <ConfirmSheet
+        worksOffline
         open={asking}
-        title="Sign out without your new photo?"
-        message="It has not been saved yet, and signing out deletes it from this device."
-        confirmLabel="Sign out anyway"
+        title="Sign out?"
+        message={signOutEffect}
+        confirmLabel="Yes, sign out"
         destructive
         onConfirm={signOut}
         onClose={() => setAsking(false)}

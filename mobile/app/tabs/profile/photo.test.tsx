@@ -1,12 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { Modal, Platform } from 'react-native';
 
 import { endSession } from '@/hooks/auth/session';
 import { coldStart, enterPin, openApp, press, type } from '@/testing/app-driver';
 import { device } from '@/testing/device';
 import { colleague, user } from '@/testing/fixtures';
 import { expoImage, picker, pictures } from '@/testing/pictures';
+import { confirmPhoto, openEditor, pick, returnToApp } from '@/testing/profile-driver';
 import { standIn } from '@/testing/stand-in';
 
 const UPLOAD = 'POST /me/photo';
@@ -20,29 +20,13 @@ beforeEach(() => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-async function openEditor() {
-  await openApp();
-  await press('Profile', 'tab');
-  await press('Edit profile');
-}
-
-async function pick(source = 'Choose from library') {
-  await press('Add photo');
-  const sheet = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
-  await press(source);
-  if (Platform.OS !== 'ios') return;
-  expect(picker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
-  await act(async () => sheet.props.onDismiss());
-}
-
 test.each([
   ['Choose from library', picker.launchImageLibraryAsync],
   ['Take photo', picker.launchCameraAsync],
 ])('%s crops, shrinks and uploads a file, then deletes it', async (source, launch) => {
   await openEditor();
   await pick(source);
-  await press('Use photo');
-  await screen.findByText('Photo updated');
+  await confirmPhoto('Photo updated');
 
   expect(launch).toHaveBeenCalledWith(
     expect.objectContaining({ allowsEditing: true, aspect: [1, 1] }),
@@ -62,8 +46,7 @@ test('an oblong picture loses its sides, and one that compresses badly still fit
   );
   await openEditor();
   await pick();
-  await press('Use photo');
-  await screen.findByText('Photo updated');
+  await confirmPhoto('Photo updated');
   const { size, crop } = sentPicture.mock.lastCall[0];
   expect(size).toBeLessThanOrEqual(300_000);
   expect(crop).toEqual({ originX: 64, originY: 0, width: 384, height: 384 });
@@ -116,8 +99,7 @@ test('a pick that took long enough to lock the app waits behind the lock', async
   await screen.findByText('Enter your PIN');
   expect(screen.queryByRole('button', { name: 'Use photo' })).toBeNull();
   await enterPin();
-  await press('Use photo');
-  expect(await screen.findByText('Photo updated')).toBeOnTheScreen();
+  await confirmPhoto('Photo updated');
 });
 
 describe('when the phone ends the app', () => {
@@ -133,8 +115,7 @@ describe('when the phone ends the app', () => {
   test('behind the picker, the pick and the typing come back', async () => {
     await endBehindPicker();
     await enterPin();
-    await press('Use photo');
-    expect(await screen.findByText('Photo updated')).toBeOnTheScreen();
+    await confirmPhoto('Photo updated');
     expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Tomas Kovac');
   });
 
@@ -153,7 +134,8 @@ describe('when the phone ends the app', () => {
     standIn.timeOut(UPLOAD);
     await openEditor();
     await pick();
-    await press('Use photo');
+    await confirmPhoto();
+    await returnToApp();
     await screen.findByRole('button', { name: 'Retry upload' });
 
     await coldStart();
@@ -169,14 +151,15 @@ test('signing out asks about an unsent photo, then leaves no picture behind', as
   standIn.refuse(UPLOAD, { code: 'bad_photo', message: 'This file is empty' });
   await openEditor();
   await pick();
-  await press('Use photo');
+  await confirmPhoto();
   await screen.findByText('Photo not saved. This file is empty');
   expect(pictures.left()).toHaveLength(1);
 
   expoImage.Image.clearDiskCache.mockClear();
   await press('Close');
   await press('Sign out');
-  await press('Sign out anyway');
+  expect(screen.getByText(/^Your new photo may not have arrived/)).toBeOnTheScreen();
+  await press('Yes, sign out');
   await waitFor(() => expect([...pictures.files.keys()]).toEqual([]));
   expect(expoImage.Image.clearDiskCache).toHaveBeenCalled();
 });

@@ -1,78 +1,107 @@
-import { formatDays } from '@employee-leave/core/format';
-import { typedAllowanceDays } from '@employee-leave/core/schemas/allowance';
-import type { Balance } from '@employee-leave/core/schemas/leave';
+import { yearOf } from '@employee-leave/core/calendar-date';
+import { formatDayCount, formatDays } from '@employee-leave/core/format';
+import type { LeaveAllowance } from '@employee-leave/core/schemas/allowance';
 import type { Person } from '@employee-leave/core/schemas/people';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { z } from 'zod';
+import { useState } from 'react';
+import { View } from 'react-native';
 
-import { FieldRow, halfRow } from '@/components/form/FormBody';
 import { FormNotLoaded } from '@/components/form/FormNotLoaded';
 import { FormScreen } from '@/components/form/FormScreen';
-import { Card, FactRow, RowCard } from '@/components/ui/Card';
+import { TextField } from '@/components/form/TextField';
+import { Card } from '@/components/ui/Card';
+import { Panel } from '@/components/ui/Panel';
 import { PersonRow } from '@/components/ui/PersonRow';
-import { confirmSuccess } from '@/components/ui/Toast';
-import { useSetAllowance } from '@/hooks/api/allowances';
-import { useBalance } from '@/hooks/api/balance';
+import { Text } from '@/components/ui/Text';
+import { useAllowance, useCarryLimit, useSetAllowance } from '@/hooks/api/allowances';
 import { useUser } from '@/hooks/api/users';
+import { useAccount } from '@/hooks/auth/account';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
+import { CurrentValues } from '../components/CurrentValues';
 import { DaysField } from '../components/DaysField';
-
-const schema = z.object({ entitledDays: typedAllowanceDays, carriedDays: typedAllowanceDays });
+import { Warning } from '../components/Warning';
+import {
+  allowanceFigures,
+  allowanceForm,
+  changedFigures,
+  describeCarry,
+  remainingWith,
+  valuesOf,
+} from './allowance-form';
 
 const titleOf = (year: number) => `Allowance for ${year}`;
 
-function AllowanceForm({ person, balance }: { person: Person; balance: Balance }) {
-  const navigation = useNavigation();
-  const form = useSchemaForm({
-    defaultValues: {
-      entitledDays: String(balance.entitledDays),
-      carriedDays: String(balance.carriedDays),
-    },
-    schema,
-    onSubmit: useSetAllowance(person, balance.year).mutateAsync,
-    onDone: () => {
-      confirmSuccess('Allowance saved');
-      navigation.goBack();
-    },
-  });
-  const lastYear = useBalance(balance.year - 1, person.id).data;
-  const typed = schema.safeParse(form.values).data;
+function Remaining({ days, allowance }: { days: number; allowance: LeaveAllowance }) {
+  const { year, reserved } = allowance;
+  const tone = days < 0 ? 'red' : 'blue';
   return (
-    <FormScreen title={titleOf(balance.year)} form={form} submitLabel="Save allowance">
+    <Panel tint="blue">
+      <View accessible className="items-center">
+        <Text size="display" weight="bold" tone={tone}>
+          {formatDayCount(days)}
+        </Text>
+        <Text size="small" tone={tone} className="text-center">
+          {`${Math.abs(days) === 1 ? 'day' : 'days'} remaining in ${year}`}
+          {reserved > 0 && `, ${formatDayCount(reserved)} reserved by pending requests`}
+        </Text>
+      </View>
+    </Panel>
+  );
+}
+
+function AllowanceForm({ person, allowance }: { person: Person; allowance: LeaveAllowance }) {
+  const navigation = useNavigation();
+  const { year, entitledFromYear, automaticCarriedDays, previousYearLeft } = allowance;
+  const thisYear = yearOf(useAccount().org.today);
+  const limit = useCarryLimit(year).data?.days;
+  const [opened] = useState(() => valuesOf(allowance));
+  const form = useSchemaForm({
+    defaultValues: opened,
+    schema: allowanceForm(allowance),
+    change: useSetAllowance(person, year),
+    onDone: navigation.goBack,
+  });
+  const figures = allowanceFigures.safeParse(form.values).data;
+  const isInherited = entitledFromYear !== null && entitledFromYear < year;
+  return (
+    <FormScreen
+      title={titleOf(year)}
+      form={form}
+      submitLabel="Save allowance"
+      submitDisabled={figures && Object.keys(changedFigures(allowance, figures)).length === 0}
+    >
       <Card>
         <PersonRow person={person} />
       </Card>
-      <FieldRow>
-        <DaysField
-          label="Entitled days"
-          hint="In steps of 0.5"
-          className={halfRow}
-          selectTextOnFocus
-          {...form.field('entitledDays')}
+      <DaysField
+        label={`Entitled days in ${year}`}
+        hint={isInherited ? `Taken over from ${entitledFromYear}` : 'In steps of 0.1'}
+        {...form.field('entitledDays')}
+      />
+      <DaysField
+        label="Entitled days in later years"
+        placeholder={figures ? `As in ${year}: ${figures.entitledDays}` : `As in ${year}`}
+        hint="Each new year starts with these by itself"
+        {...form.field('laterYearsDays')}
+      />
+      <DaysField
+        label="Carried days"
+        placeholder={`Automatic: ${automaticCarriedDays}`}
+        hint={
+          form.values.carriedDays.trim()
+            ? `Fixed. Empty the field for the automatic figure, now ${automaticCarriedDays}.`
+            : describeCarry(year, thisYear, limit)
+        }
+        {...form.field('carriedDays')}
+      />
+      {(figures?.carriedDays ?? 0) > previousYearLeft && (
+        <Warning
+          message={`This is more than the ${formatDays(previousYearLeft)} that ${year - 1} has left, pending requests counted.`}
         />
-        <DaysField
-          label="Carried days"
-          hint={
-            lastYear
-              ? `${formatDays(lastYear.remaining)} left in ${lastYear.year}`
-              : `From ${balance.year - 1}`
-          }
-          className={halfRow}
-          selectTextOnFocus
-          {...form.field('carriedDays')}
-        />
-      </FieldRow>
-      <RowCard>
-        <FactRow label="Used" value={formatDays(balance.used)} />
-        <FactRow label="Reserved by pending requests" value={formatDays(balance.reserved)} />
-        {typed && (
-          <FactRow
-            label="Remaining"
-            value={formatDays(typed.entitledDays + typed.carriedDays - balance.used)}
-          />
-        )}
-      </RowCard>
+      )}
+      <TextField label="Note" placeholder="Optional" autoComplete="off" {...form.field('note')} />
+      {figures && <Remaining days={remainingWith(allowance, figures)} allowance={allowance} />}
     </FormScreen>
   );
 }
@@ -80,9 +109,16 @@ function AllowanceForm({ person, balance }: { person: Person; balance: Balance }
 export function AllowanceScreen({ route }: StaticScreenProps<{ id: string; year: number }>) {
   const { id, year } = route.params;
   const { query, user } = useUser(id);
-  const balance = useBalance(year, id);
-  if (!user || !balance.data) {
-    return <FormNotLoaded title={titleOf(year)} query={user ? balance : query} />;
-  }
-  return <AllowanceForm key={`${id} ${year}`} person={user} balance={balance.data} />;
+  const title = titleOf(year);
+  return (
+    <CurrentValues key={`${id} ${year}`} title={title} query={useAllowance(id, year)}>
+      {(allowance) =>
+        user ? (
+          <AllowanceForm person={user} allowance={allowance} />
+        ) : (
+          <FormNotLoaded title={title} query={query} />
+        )
+      }
+    </CurrentValues>
+  );
 }

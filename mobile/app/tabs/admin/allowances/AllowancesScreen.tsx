@@ -1,80 +1,70 @@
 import { yearOf } from '@employee-leave/core/calendar-date';
 import { formatDayCount, formatDays } from '@employee-leave/core/format';
-import type { AllowanceHolder } from '@employee-leave/core/schemas/people';
+import type { LeaveAllowance } from '@employee-leave/core/schemas/allowance';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import { ErrorText } from '@/components/ui/ErrorText';
+import { PeopleList, useSearch } from '@/components/form/PeopleList';
+import { Card } from '@/components/ui/Card';
 import { HeaderMenu } from '@/components/ui/HeaderMenu';
+import { IconDisc } from '@/components/ui/Icon';
 import { PersonRow } from '@/components/ui/PersonRow';
+import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { confirmSuccess } from '@/components/ui/Toast';
-import { useAllowances, useCopyAllowances } from '@/hooks/api/allowances';
+import { useAllowances, useCarryLimit } from '@/hooks/api/allowances';
 import { useAccount } from '@/hooks/auth/account';
+import { formatDaysLeft } from '@/utils/days-left';
 
-import { PeopleList, useSearch } from '../components/PeopleList';
 import { yearOptions } from '../years';
 
-function describeCopy(created: number, toYear: number): string {
-  if (created === 0) return `No allowances were left to copy to ${toYear}`;
-  return `${created} ${created === 1 ? 'allowance' : 'allowances'} copied to ${toYear}`;
-}
-
-function CopyToNextYear({ year }: { year: number }) {
-  const copy = useCopyAllowances();
-  const next = year + 1;
+function CarryLimitRow({ year }: { year: number }) {
+  const { navigate } = useNavigation();
+  const days = useCarryLimit(year).data?.days;
   return (
-    <>
-      <ConfirmButton
-        label={`Copy ${year} to ${next}`}
-        icon="copy-outline"
-        variant="secondary"
-        busy={copy.isPending}
-        question={{
-          title: `Copy allowances to ${next}?`,
-          message: `Active users with no allowance for ${next} get the days that they are entitled to in ${year}. Unused days are not carried over; enter those for each person.`,
-          confirmLabel: 'Yes, copy',
-        }}
-        onConfirm={() =>
-          copy.mutate(year, {
-            onSuccess: ({ created }) => confirmSuccess(describeCopy(created, next)),
-          })
-        }
+    <Card>
+      <Row
+        leading={<IconDisc name="arrow-redo-outline" />}
+        title={days === undefined ? 'Carry limit' : `Carry limit: ${formatDays(days)}`}
+        subtitle={`Unused days that may come from ${year - 1} into ${year}`}
+        onPress={() => navigate('CarryLimit', { year })}
       />
-      <ErrorText message={copy.error?.message} />
-    </>
+    </Card>
   );
 }
 
-function Days({ allowance }: Pick<AllowanceHolder, 'allowance'>) {
-  const carried = allowance?.carriedDays
-    ? ` + ${formatDayCount(allowance.carriedDays)} carried`
-    : '';
+function DaysLeft({ allowance }: { allowance: LeaveAllowance }) {
+  const { year, carriedDays, remaining, previousYearLeft } = allowance;
   return (
-    <Text size="small" weight="semibold" tone={allowance ? 'blue' : 'amber'}>
-      {allowance ? formatDays(allowance.entitledDays) + carried : 'No allowance'}
-    </Text>
+    <>
+      <Text size="small" weight="semibold" tone={remaining < 0 ? 'red' : 'blue'}>
+        {formatDaysLeft(allowance)}
+      </Text>
+      {allowance.carriedTooHigh && (
+        <Text size="small" weight="semibold" tone="amber">
+          {`${formatDayCount(carriedDays)} carried, but ${year - 1} has ${formatDayCount(previousYearLeft)} left`}
+        </Text>
+      )}
+    </>
   );
 }
 
 function YearList({ year, search }: { year: number; search: ReturnType<typeof useSearch> }) {
   const { navigate } = useNavigation();
-  const { today } = useAccount().org;
   return (
     <PeopleList
       list={useAllowances(year, search.words)}
       search={search}
-      above={
-        <>
-          <Text size="small" tone="soft">{`Choose someone to set their days for ${year}.`}</Text>
-          {year <= yearOf(today) && <CopyToNextYear year={year} />}
-        </>
-      }
+      above={<CarryLimitRow year={year} />}
       renderItem={(holder) => (
         <PersonRow person={holder} onPress={() => navigate('Allowance', { id: holder.id, year })}>
-          <Days allowance={holder.allowance} />
+          {holder.allowance ? (
+            <DaysLeft allowance={holder.allowance} />
+          ) : (
+            <Text size="small" weight="semibold" tone="amber">
+              No allowance
+            </Text>
+          )}
         </PersonRow>
       )}
     />

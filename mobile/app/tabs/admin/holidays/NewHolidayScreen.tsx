@@ -5,7 +5,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { confirmSuccess } from '@/components/ui/Toast';
 import { useAddHoliday } from '@/hooks/api/org-admin';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
@@ -16,9 +15,8 @@ export function NewHolidayScreen() {
   const form = useSchemaForm({
     defaultValues,
     schema: newHoliday,
-    onSubmit: useAddHoliday().mutateAsync,
+    change: useAddHoliday(),
     onDone: ({ date }) => {
-      confirmSuccess('Holiday added');
       navigation.dispatch(StackActions.popTo('Holidays', { year: yearOf(date) }));
     },
   });

@@ -1,4 +1,8 @@
-import { newLeaveType, type NewLeaveType } from '@employee-leave/core/schemas/leave';
+import {
+  newLeaveType,
+  type LeaveType,
+  type NewLeaveType,
+} from '@employee-leave/core/schemas/leave';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
@@ -6,9 +10,9 @@ import { FormNotLoaded } from '@/components/form/FormNotLoaded';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
-import { confirmSuccess } from '@/components/ui/Toast';
 import { ApiError } from '@/hooks/api/api-error';
 import { useAddLeaveType, useAllLeaveTypes, useChangeLeaveType } from '@/hooks/api/org-admin';
+import type { Change } from '@/hooks/api/writes/useChange';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
 import { changedFields } from '../changed-fields';
@@ -16,20 +20,25 @@ import { changedFields } from '../changed-fields';
 interface Props {
   title: string;
   type: NewLeaveType;
-  save: (submitted: NewLeaveType, opened: NewLeaveType) => Promise<unknown>;
+  change: Change<Partial<NewLeaveType>, LeaveType>;
+  sendsOnlyChanges?: boolean;
 }
 
-function LeaveTypeForm({ title, type: { name, deductsAnnual, active }, save }: Props) {
+function LeaveTypeForm({
+  title,
+  type: { name, deductsAnnual, active },
+  change,
+  sendsOnlyChanges,
+}: Props) {
   const navigation = useNavigation();
   const [opened] = useState({ name, deductsAnnual, active });
   const form = useSchemaForm({
     defaultValues: opened,
-    schema: newLeaveType,
-    onSubmit: (submitted) => save(submitted, opened),
-    onDone: () => {
-      confirmSuccess('Leave type saved');
-      navigation.goBack();
-    },
+    schema: newLeaveType.transform((type) =>
+      sendsOnlyChanges ? changedFields(opened, type) : type,
+    ),
+    change,
+    onDone: () => navigation.goBack(),
   });
   return (
     <FormScreen
@@ -59,7 +68,7 @@ export function NewLeaveTypeScreen() {
     <LeaveTypeForm
       title="New leave type"
       type={{ name: '', deductsAnnual: false, active: true }}
-      save={(type) => add.mutateAsync(type)}
+      change={add}
     />
   );
 }
@@ -70,18 +79,11 @@ export function EditLeaveTypeScreen({ route }: StaticScreenProps<{ id: string }>
   const title = 'Edit leave type';
   const { id } = route.params;
   const { query, items } = useAllLeaveTypes();
-  const change = useChangeLeaveType();
+  const change = useChangeLeaveType(id);
   const type = items.find((listed) => listed.id === id);
   if (!type) {
     const error = query.isFetching ? null : (query.error ?? unknownType);
     return <FormNotLoaded title={title} query={{ error, refetch: query.refetch }} />;
   }
-  return (
-    <LeaveTypeForm
-      key={id}
-      title={title}
-      type={type}
-      save={(submitted, opened) => change.mutateAsync({ id, ...changedFields(opened, submitted) })}
-    />
-  );
+  return <LeaveTypeForm key={id} title={title} type={type} change={change} sendsOnlyChanges />;
 }

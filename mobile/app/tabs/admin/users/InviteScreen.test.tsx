@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 import { choose, openApp, press, type } from '@/testing/app-driver';
+import { choosePerson } from '@/testing/choose-person';
 import { colleague, employee, superior, user } from '@/testing/fixtures';
 import { SERVER, standIn } from '@/testing/stand-in';
 
@@ -21,8 +22,15 @@ async function invite() {
   await type('Full name', 'Imani Cole');
   await type('E-mail', 'Imani@example.org ');
   await type('Employee number', 'E-0013');
-  await choose('Superior', superior.id);
+  await choosePerson('Superior', superior.fullName);
+  await type('Department', 'Security');
+  await type('Position', 'Guard');
+  await choose('Role', 'superior');
+  await press('Own working week', 'switch');
+  await press('Saturday', 'checkbox');
+  await press('Works on holidays', 'switch');
   await type('Annual leave days in 2027', '12,5');
+  await type('Annual leave days in later years', '16.8');
   await press('Invite');
   await screen.findByText(code);
 }
@@ -53,4 +61,30 @@ test('leaving asks first until the code is really on the clipboard', async () =>
   await press('Done');
   expect(await screen.findByRole('button', { name: 'Invite user' })).toBeOnTheScreen();
   expect(screen.queryByText(code)).toBeNull();
+});
+
+test('inviting another keeps what a team has in common, and asks about the code first', async () => {
+  await invite();
+  await press('Invite another');
+  await press('Yes, invite another');
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
+  expect(screen.getByRole('button', { name: /^Superior: Rosa Marek/ })).toBeOnTheScreen();
+  await type('Full name', 'Nia Park');
+  await type('E-mail', 'nia@example.org');
+  await type('Employee number', 'E-0014');
+  await press('Invite');
+  await screen.findByText(code);
+  expect(standIn.callsTo('POST /admin/users')[1].body).toEqual({
+    fullName: 'Nia Park',
+    email: 'nia@example.org',
+    employeeNo: 'E-0014',
+    role: 'employee',
+    department: 'Security',
+    position: 'Guard',
+    superiorId: superior.id,
+    weekendDays: [0],
+    worksHolidays: true,
+    entitledDays: 12.5,
+    laterYearsDays: 16.8,
+  });
 });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { PeopleList, useSearch } from '@/components/form/PeopleList';
 import { Button } from '@/components/ui/Button';
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Screen } from '@/components/ui/Screen';
 import { useUsers } from '@/hooks/api/users';
 import { joinFacts } from '@/utils/names';
 
-import { PeopleList, useSearch } from '../components/PeopleList';
 import { userFlag } from './components/user-flag';
 import { roleNames } from './roles';
 

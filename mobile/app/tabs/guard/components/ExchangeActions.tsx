@@ -1,15 +1,13 @@
-import { openExchangeStatuses, type ExchangeStatus } from '@employee-leave/core/guard/status';
+import { statusAllows } from '@employee-leave/core/guard/exchange';
 import type { GuardExchange } from '@employee-leave/core/schemas/guard';
 
+import { ChangeStatus } from '@/components/form/ChangeStatus';
 import { ButtonRow, type ButtonProps } from '@/components/ui/Button';
 import { ConfirmButton, type Question } from '@/components/ui/ConfirmButton';
-import { ErrorText } from '@/components/ui/ErrorText';
-import { confirmSuccess } from '@/components/ui/Toast';
 import { useMoveExchange, type ExchangeMove } from '@/hooks/api/guard';
 
 interface Wording extends Pick<ButtonProps, 'label' | 'variant'> {
   question: Question;
-  done: string;
 }
 
 const wording: Record<ExchangeMove, Wording> = {
@@ -22,7 +20,6 @@ const wording: Record<ExchangeMove, Wording> = {
         "You cannot take this back. The shifts are swapped once your colleague's superior approves.",
       confirmLabel: 'Yes, accept',
     },
-    done: 'Exchange accepted',
   },
   decline: {
     label: 'Decline',
@@ -32,7 +29,6 @@ const wording: Record<ExchangeMove, Wording> = {
       message: 'You both keep your shifts. This cannot be undone.',
       confirmLabel: 'Yes, decline',
     },
-    done: 'Exchange declined',
   },
   cancel: {
     label: 'Cancel exchange',
@@ -43,35 +39,32 @@ const wording: Record<ExchangeMove, Wording> = {
       confirmLabel: 'Yes, cancel it',
       dismissLabel: 'Keep exchange',
     },
-    done: 'Exchange cancelled',
   },
 };
 
-function movesFor(status: ExchangeStatus, sent: boolean): ExchangeMove[] {
-  if (sent) return openExchangeStatuses.includes(status) ? ['cancel'] : [];
-  return status === 'AwaitingColleague' ? ['decline', 'accept'] : [];
-}
+const requesterMoves: ExchangeMove[] = ['cancel'];
+const colleagueMoves: ExchangeMove[] = ['decline', 'accept'];
 
 export function ExchangeActions({ exchange, sent }: { exchange: GuardExchange; sent: boolean }) {
   const change = useMoveExchange(exchange.id);
-  const moves = movesFor(exchange.status, sent);
-  // A call that got no answer may have gone through, and then the new status says it all.
-  const overtaken = moves.length === 0 && change.error?.isConnectionFailure;
+  const moves = (sent ? requesterMoves : colleagueMoves).filter((move) =>
+    statusAllows(exchange.status, move),
+  );
+  const sending = change.status === 'sending';
   return (
     <>
-      <ErrorText message={overtaken ? undefined : change.error?.message} />
+      <ChangeStatus of={change} />
       {moves.length > 0 && (
         <ButtonRow>
           {moves.map((move) => {
-            const { done, ...button } = wording[move];
             return (
               <ConfirmButton
                 key={move}
-                {...button}
+                {...wording[move]}
                 className="grow basis-[7rem]"
-                busy={change.isPending && change.variables === move}
-                disabled={change.isPending && change.variables !== move}
-                onConfirm={() => change.mutate(move, { onSuccess: () => confirmSuccess(done) })}
+                busy={sending && change.input === move}
+                disabled={sending && change.input !== move}
+                onConfirm={() => change.send(move)}
               />
             );
           })}

@@ -1,10 +1,11 @@
-import type { GuardExchange, ShiftSlot } from '@employee-leave/core/schemas/guard';
+import type { ExchangedShift, GuardExchange } from '@employee-leave/core/schemas/guard';
 import { View } from 'react-native';
 
 import { PersonRow } from '@/components/ui/PersonRow';
 import { Pill, StatusPill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/hooks/auth/account';
+import { joinFacts } from '@/utils/names';
 import { formatShift } from '@/utils/time-formats';
 
 import { ExchangeActions } from './ExchangeActions';
@@ -15,8 +16,8 @@ function Line({ label, text, detail }: { label: string; text: string; detail?: s
       <Text size="small" tone="soft" className="basis-[4.25rem]">
         {label}
       </Text>
-      <View className="shrink grow basis-[10rem]">
-        <Text size="small" weight={detail ? 'semibold' : 'regular'}>
+      <View className="max-w-full grow basis-[10rem]">
+        <Text size="small" weight={detail ? 'semibold' : 'regular'} lettersPerLine={17}>
           {text}
         </Text>
         {!!detail && (
@@ -30,23 +31,28 @@ function Line({ label, text, detail }: { label: string; text: string; detail?: s
 }
 
 /** An exchange as one of its two people sees it. */
-export function ExchangeRow({ exchange }: { exchange: GuardExchange }) {
+export function ExchangeRow({ exchange, isNew }: { exchange: GuardExchange; isNew: boolean }) {
   const { me, org } = useAccount();
   const { requesterShift, colleagueShift, status, note, decisionNote } = exchange;
   const sent = exchange.requesterId === me.id;
   const awaitsMe = !sent && status === 'AwaitingColleague';
-  const describe = (shift: ShiftSlot) => ({ text: formatShift(shift, org), detail: shift.post });
+  const describe = (label: string, shift: ExchangedShift) => ({
+    label: shift.removed ? 'Removed' : label,
+    text: formatShift(shift, org),
+    detail: joinFacts(shift.post, shift.removed ? 'An administrator removed this shift' : ''),
+  });
   return (
     <View>
       <PersonRow
         person={sent ? exchange.colleague : exchange.requester}
+        unseen={isNew}
         trailing={
           awaitsMe ? <Pill tint="amber" label="Awaiting you" /> : <StatusPill status={status} />
         }
       />
       <View className="gap-2.5 px-3.5 pb-3.5">
-        <Line label="You give" {...describe(sent ? requesterShift : colleagueShift)} />
-        <Line label="You take" {...describe(sent ? colleagueShift : requesterShift)} />
+        <Line {...describe('You give', sent ? requesterShift : colleagueShift)} />
+        <Line {...describe('You take', sent ? colleagueShift : requesterShift)} />
         {!!note && <Line label={sent ? 'Your note' : 'Their note'} text={note} />}
         {!!decisionNote && (
           <Line label={status === 'Cancelled' ? 'Reason' : "Approver's note"} text={decisionNote} />

@@ -17,7 +17,8 @@ interface Props extends FieldBinding<string> {
 export function ShiftField({ shifts, noneHint, value, error, ...field }: Props) {
   const { org } = useAccount();
   const offline = useOffline();
-  const options = (shifts.data ?? []).map((shift) => ({
+  const free = (shifts.data ?? []).filter(({ inExchange }) => !inExchange);
+  const options = free.map((shift) => ({
     value: shift.id,
     label: joinFacts(formatShift(shift, org), shift.post),
   }));
@@ -25,7 +26,12 @@ export function ShiftField({ shifts, noneHint, value, error, ...field }: Props) 
 
   function hint() {
     if (!shifts.isEnabled) return 'Choose a colleague first';
-    if (shifts.data) return options.length === 0 ? noneHint : undefined;
+    if (shifts.data?.length === 0) return noneHint;
+    if (shifts.data) {
+      return free.length < shifts.data.length
+        ? 'Shifts in an open exchange are not listed'
+        : undefined;
+    }
     return offline ? 'The shifts load when the connection is back' : 'Loading shifts…';
   }
 
@@ -34,7 +40,7 @@ export function ShiftField({ shifts, noneHint, value, error, ...field }: Props) 
       <SelectField
         {...field}
         options={[{ value: '', label: 'Choose' }, ...options]}
-        // A chosen shift leaves the list when it starts or is deleted.
+        // A chosen shift leaves the list when it starts, is deleted or is asked for by someone else.
         value={options.some((option) => option.value === value) ? value : ''}
         hint={hint()}
         error={failure ?? error}

@@ -1,33 +1,41 @@
-import type { Balance } from '@employee-leave/core/schemas/leave';
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
 
 import { tints } from '@/components/ui/Pill';
 import { SectionTitle, Text } from '@/components/ui/Text';
+import { useBalance } from '@/hooks/api/balance';
 
 const tiles = [
-  { label: 'Pending', key: 'pending', tint: 'blue' },
-  { label: 'Approved', key: 'approved', tint: 'green' },
-  { label: 'Rejected', key: 'rejected', tint: 'red' },
+  { status: 'Pending', key: 'pending', tint: 'blue' },
+  { status: 'Approved', key: 'approved', tint: 'green' },
+  { status: 'Rejected', key: 'rejected', tint: 'red' },
 ] as const;
 
-export function RequestCounts({ counts }: { counts: Balance['counts'] }) {
+/** Each tile opens the requests that it counts. */
+export function RequestCounts({ year }: { year: number }) {
+  const navigation = useNavigation();
+  const counts = useBalance(year).data?.counts;
+  if (!counts) return null;
   return (
     <View className="gap-2">
       <SectionTitle>Your requests this year</SectionTitle>
       <View className="flex-row flex-wrap gap-2">
-        {tiles.map(({ label, key, tint }) => (
-          <View
+        {tiles.map(({ status, key, tint }) => (
+          <Pressable
             key={key}
-            accessible
-            className={`shrink grow rounded-field border p-3 basis-[5.5rem] ${tints[tint]}`}
+            role="button"
+            onPress={() =>
+              navigation.navigate('Tabs', { screen: 'History', params: { status, year } })
+            }
+            className={`max-w-full grow rounded-field border p-3 basis-[5.5rem] active:opacity-70 ${tints[tint]}`}
           >
             <Text size="small" weight="semibold" tone={tint}>
-              {label}
+              {status}
             </Text>
             <Text size="title" weight="bold">
               {counts[key]}
             </Text>
-          </View>
+          </Pressable>
         ))}
       </View>
     </View>

@@ -18,7 +18,7 @@ function Shortcut({
     <Pressable
       role="button"
       onPress={() => onPress()}
-      className="shrink grow items-center gap-2 px-1 py-3.5 -outline-offset-2 basis-[5.5rem] active:bg-fill"
+      className="max-w-full grow items-center gap-2 px-1 py-3.5 -outline-offset-2 basis-[5.5rem] active:bg-fill"
     >
       <IconDisc name={icon} large />
       <Text size="small" weight="semibold" className="text-center">
@@ -41,7 +41,7 @@ export function Shortcuts() {
       <Shortcut
         icon="time-outline"
         label="History"
-        onPress={() => navigate('Tabs', { screen: 'History' })}
+        onPress={() => navigate('Tabs', { screen: 'History', params: {} })}
       />
     </Card>
   );

@@ -1,59 +1,56 @@
-import { formatDayCount } from '@employee-leave/core/format';
+import { yearOf } from '@employee-leave/core/calendar-date';
+import { formatDayCount, formatDays } from '@employee-leave/core/format';
 import { View } from 'react-native';
 
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
+import { useAccount } from '@/hooks/auth/account';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import type { LeavePreview } from '../useLeavePreview';
+import type { LeavePreview, PreviewPart } from '../useLeavePreview';
+import { DayFigure, dayUnit } from './DayFigure';
 
-function Figure({ days, caption }: { days: number; caption: string }) {
-  const tone = days < 0 ? 'red' : 'blue';
+const HOLIDAYS_MISSING = 'Holidays could not be loaded, so the count may be too high.';
+
+function figuresOf({ year, days, daysLeft }: PreviewPart, namesYear: boolean) {
+  const count = { days, caption: `working ${dayUnit(days)}${namesYear ? ` in ${year}` : ''}` };
+  if (daysLeft === undefined) return [count];
+  const caption = `${dayUnit(daysLeft)} left ${namesYear ? `in ${year}` : 'after this'}`;
+  return [count, { days: daysLeft, caption }];
+}
+
+function Remark({ tone = 'blue', children }: { tone?: 'blue' | 'amber'; children: string }) {
   return (
-    <View accessible className="flex-1 items-center">
-      <Text size="display" weight="bold" tone={tone}>
-        {formatDayCount(days)}
-      </Text>
-      <Text size="small" tone={tone} className="text-center">
-        {caption}
-      </Text>
-    </View>
+    <Text size="small" tone={tone} className="text-center">
+      {children}
+    </Text>
   );
 }
 
-const unit = (days: number) => (Math.abs(days) === 1 ? 'day' : 'days');
-
 /** The working days and the balance after them, for each year that the dates reach. */
-export function PreviewPanel({ parts, asOf }: LeavePreview) {
-  const split = parts.length > 1;
+export function PreviewPanel({ parts, asOf, holidaysMissing, carriedDaysAtRisk }: LeavePreview) {
+  const thisYear = yearOf(useAccount().org.today);
+  const namesYears = parts.some(({ year }) => year !== thisYear);
+  const rows = parts.map((part) => figuresOf(part, namesYears));
+  const spoken = rows.flat().map(({ days, caption }) => `${formatDayCount(days)} ${caption}`);
+  useAnnouncement(spoken.join(', '));
   return (
     <Panel tint="blue">
-      <View aria-live="polite" className="min-h-[52px] justify-center gap-2">
-        {parts.length === 0 && (
-          <Text size="small" tone="blue" className="text-center">
-            The working days show here once the dates are set
-          </Text>
-        )}
-        {parts.map(({ year, days, daysLeft }) => (
-          <View key={year} className="flex-row gap-2">
-            <Figure days={days} caption={`working ${unit(days)}${split ? ` in ${year}` : ''}`} />
-            {daysLeft !== undefined && (
-              <Figure
-                days={daysLeft}
-                caption={`${unit(daysLeft)} left ${split ? `in ${year}` : 'after this'}`}
-              />
-            )}
+      <View role="status" className="min-h-[52px] justify-center gap-2">
+        {parts.length === 0 && <Remark>The working days show here once the dates are set</Remark>}
+        {rows.map((figures, row) => (
+          <View key={row} className="flex-row flex-wrap gap-2">
+            {figures.map((figure, column) => (
+              <DayFigure key={column} {...figure} />
+            ))}
           </View>
         ))}
-        {!!asOf && (
-          <Text size="small" tone="amber" className="text-center">
-            {asOf}
-          </Text>
+        {!!asOf && <Remark tone="amber">{asOf}</Remark>}
+        {holidaysMissing && <Remark tone="amber">{HOLIDAYS_MISSING}</Remark>}
+        {!!carriedDaysAtRisk && (
+          <Remark tone="amber">{`This may lower the ${formatDays(carriedDaysAtRisk)} carried into ${thisYear}.`}</Remark>
         )}
-        {split && (
-          <Text size="small" tone="blue" className="text-center">
-            This is filed as one request for each year.
-          </Text>
-        )}
+        {parts.length > 1 && <Remark>This is filed as one request for each year.</Remark>}
       </View>
     </Panel>
   );

@@ -8,17 +8,19 @@ import { formatInstant } from '@/utils/time-formats';
 
 const looks: Record<TimelineEvent['kind'], { verb: string; dot: string }> = {
   submitted: { verb: 'Submitted', dot: 'bg-blue' },
+  recorded: { verb: 'Recorded', dot: 'bg-blue' },
   approved: { verb: 'Approved', dot: 'bg-green' },
   rejected: { verb: 'Rejected', dot: 'bg-red' },
   cancelled: { verb: 'Cancelled', dot: 'bg-ink-faint' },
   recounted: { verb: 'Recounted', dot: 'bg-amber' },
+  given_back: { verb: 'Days given back', dot: 'bg-amber' },
 };
 
 export function Timeline({ events }: { events: TimelineEvent[] }) {
   const { timeZone } = useAccount().org;
   return (
     <Card className="px-3.5 pt-3.5">
-      {events.map(({ kind, at, actorName, note }, index) => (
+      {events.map(({ kind, at, actorName, summary, note }, index) => (
         <View key={index} accessible className="flex-row gap-3">
           <View className="items-center pt-1">
             <View className={`h-3 w-3 rounded-full ${looks[kind].dot}`} />
@@ -29,6 +31,7 @@ export function Timeline({ events }: { events: TimelineEvent[] }) {
             <Text size="small" tone="soft">
               {formatInstant(at, timeZone)}
             </Text>
+            {!!summary && <Text className="pt-1">{summary}</Text>}
             {!!note && (
               <Text selectable className="pt-1">
                 {note}

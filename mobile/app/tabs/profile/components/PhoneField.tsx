@@ -1,9 +1,18 @@
 import { callingCode, countryName } from '@employee-leave/core/countries';
-import { withCountry, withText, type PhoneEntry } from '@employee-leave/core/phone';
+import {
+  formatPhone,
+  phoneEntry,
+  readPhone,
+  withCountry,
+  withText,
+  type PhoneEntry,
+} from '@employee-leave/core/phone';
 import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
-import { Keyboard, Pressable, type TextInput, type View } from 'react-native';
+import { Keyboard, Pressable, View, type TextInput } from 'react-native';
 
+import { useReveal } from '@/components/form/KeyboardSafeScroll';
 import { TextField } from '@/components/form/TextField';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
@@ -16,7 +25,7 @@ interface Props extends FieldBinding<PhoneEntry> {
   onSubmit: () => void;
 }
 
-export function PhoneField({ value, onChange, onBlur, inputRef, onSubmit, ...fault }: Props) {
+export function PhoneField({ value, onChange, onBlur, inputRef, onSubmit, ...binding }: Props) {
   const { text, country } = value;
   const countryButton = useRef<View>(null);
   const [choosing, setChoosing] = useState(false);
@@ -28,13 +37,23 @@ export function PhoneField({ value, onChange, onBlur, inputRef, onSubmit, ...fau
     if (choices > 0) finishEdit();
   }, [choices]);
 
+  const readings = binding.error ? readPhone(text, country).problem?.readings : undefined;
+
+  // A refused field scrolls into sight by itself, but the readings lie below it.
+  const frame = useRef<View>(null);
+  const reveal = useReveal();
+  const revealReadings = useEffectEvent(() => readings && frame.current && reveal(frame.current));
+  useEffect(() => {
+    if (binding.failedAttempt) revealReadings();
+  }, [binding.failedAttempt]);
+
   return (
-    <>
+    <View ref={frame} className="gap-2">
       <TextField
         ref={inputRef}
         label="Phone (optional)"
         hint="Only your approver and administrators see it"
-        {...fault}
+        {...binding}
         value={text}
         onChange={(typed) => onChange(withText(value, typed))}
         onBlur={onBlur}
@@ -46,6 +65,7 @@ export function PhoneField({ value, onChange, onBlur, inputRef, onSubmit, ...fau
           <Pressable
             ref={countryButton}
             role="button"
+            disabled={binding.locked}
             aria-label={`Country: ${countryName(country)}, ${country} ${callingCode(country)}`}
             onPress={() => {
               Keyboard.dismiss();
@@ -58,6 +78,14 @@ export function PhoneField({ value, onChange, onBlur, inputRef, onSubmit, ...fau
           </Pressable>
         }
       />
+      {readings?.map((number) => (
+        <Button
+          key={number}
+          label={`Use ${formatPhone(number)}`}
+          variant="secondary"
+          onPress={() => onChange(phoneEntry(number, country))}
+        />
+      ))}
       <CountrySheet
         open={choosing}
         chosen={country}
@@ -69,6 +97,6 @@ export function PhoneField({ value, onChange, onBlur, inputRef, onSubmit, ...fau
           setChoices(choices + 1);
         }}
       />
-    </>
+    </View>
   );
 }

@@ -8,16 +8,16 @@ import { ErrorText } from '@/components/ui/ErrorText';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
-import { cropPicture } from '@/hooks/profile/picker.web';
+import { cropPicture, MAX_ZOOM } from '@/hooks/profile/canvas.web';
 
+import { DOUBLE_TAP_MS } from './double-tap';
 import { RoundPreview, type PhotoReviewProps } from './RoundPreview';
 
-const MAX_ZOOM = 5;
-
-/** A square crop with move and zoom, then the round preview. */
-export function PhotoReview({ uri, onConfirm }: PhotoReviewProps) {
+/** A square crop that moves, zooms and rotates, then the round preview. */
+export function PhotoReview({ uri, ...confirming }: PhotoReviewProps) {
   const [position, setPosition] = useState({ x: 0, y: 0 });
   const [zoom, setZoom] = useState(1);
+  const [rotation, setRotation] = useState(0);
   const [area, setArea] = useState<Area>();
   const [result, setResult] = useState<{ busy?: boolean; cropped?: string; error?: string }>({});
 
@@ -25,22 +25,33 @@ export function PhotoReview({ uri, onConfirm }: PhotoReviewProps) {
     if (!area) return;
     setResult({ busy: true });
     try {
-      setResult({ cropped: await cropPicture(uri, area) });
+      const [cropped] = await Promise.all([
+        cropPicture(uri, area, rotation),
+        new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS)),
+      ]);
+      setResult({ cropped });
     } catch {
       setResult({ error: 'This photo can no longer be read. Close this and choose it again.' });
     }
+  }
+
+  function rotate() {
+    setRotation((rotation + 90) % 360);
+    // What was in the frame turns about its middle, and so stays in it.
+    setPosition({ x: -position.y, y: position.x });
   }
 
   if (result.cropped) {
     return (
       <RoundPreview
         uri={result.cropped}
-        onConfirm={onConfirm}
+        {...confirming}
         otherAction={
           <Button
             label="Adjust"
             variant="secondary"
             className="grow"
+            disabled={confirming.confirmed}
             onPress={() => setResult({})}
           />
         }
@@ -62,6 +73,7 @@ export function PhotoReview({ uri, onConfirm }: PhotoReviewProps) {
           aspect={1}
           crop={position}
           zoom={zoom}
+          rotation={rotation}
           maxZoom={MAX_ZOOM}
           keyboardStep={8}
           onCropChange={setPosition}
@@ -89,6 +101,13 @@ export function PhotoReview({ uri, onConfirm }: PhotoReviewProps) {
       <Text tone="soft" className="text-center">
         Drag to move. Pinch or slide to zoom.
       </Text>
+      <Button
+        label="Rotate"
+        icon="refresh-outline"
+        variant="secondary"
+        className="self-center px-5"
+        onPress={rotate}
+      />
     </FormBody>
   );
 }

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { openSettings } from 'expo-linking';
 import { ActivityIndicator, View } from 'react-native';
 
+import { ChangeStatus } from '@/components/form/ChangeStatus';
 import { LocalPicture } from '@/components/ui/Avatar';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/ErrorText';
@@ -10,12 +11,29 @@ import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
 import { useOffline } from '@/hooks/api/connection';
 import { useOwnPhoto, type Upload } from '@/hooks/profile/own-photo';
-import { usePhotoSaving, watchUpload } from '@/hooks/profile/usePhotoSaving';
+import { cancelUpload, usePhotoSaving, watchUpload } from '@/hooks/profile/usePhotoSaving';
 
-const workLabels = { preparing: 'Preparing photo', removing: 'Removing photo' };
+function Busy({ label }: { label: string }) {
+  return (
+    <View role="status" className="max-w-full flex-row items-center gap-2">
+      <ActivityIndicator aria-hidden color={colors.navy} />
+      <Text size="small" tone="soft" className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
 
-function Progress({ progress, controller }: Upload) {
-  const percent = Math.floor(progress * 100);
+function Unconfirmed() {
+  return (
+    <View className="self-stretch">
+      <ChangeStatus of={{ status: 'unconfirmed' }} />
+    </View>
+  );
+}
+
+function Progress(upload: Upload) {
+  const percent = Math.floor(upload.progress * 100);
   return (
     <View className="max-w-full items-center pt-1">
       <View
@@ -37,18 +55,16 @@ function Progress({ progress, controller }: Upload) {
           label="Cancel"
           spokenLabel="Cancel upload"
           variant="link"
-          onPress={() => controller.abort()}
+          onPress={() => cancelUpload(upload)}
         />
       </View>
     </View>
   );
 }
 
-function Failure({ uri, failure }: Upload) {
+function NotSaved({ uri, failure }: Upload) {
   const { upload } = usePhotoSaving();
   const offline = useOffline();
-  // Without an answer, the server may have the photo after all.
-  const outcome = failure?.isConnectionFailure ? 'The upload did not finish.' : 'Photo not saved.';
   return (
     <View className="self-stretch">
       <Panel tint="red">
@@ -56,8 +72,8 @@ function Failure({ uri, failure }: Upload) {
           <View aria-hidden className="h-11 w-11 overflow-hidden rounded-full">
             <LocalPicture uri={uri} />
           </View>
-          <View className="shrink grow basis-[8rem]">
-            <ErrorText message={`${outcome} ${failure?.message}`} />
+          <View className="max-w-full grow basis-[8rem]">
+            <ErrorText message={`Photo not saved. ${failure}`} />
           </View>
         </View>
         <ButtonRow>
@@ -80,21 +96,21 @@ function Failure({ uri, failure }: Upload) {
   );
 }
 
+function UploadStatus(upload: Upload) {
+  const offline = useOffline();
+  if (upload.failure) return <NotSaved {...upload} />;
+  if (upload.cancelled && !offline) return <Busy label="Cancelling upload" />;
+  return upload.unconfirmed ? <Unconfirmed /> : <Progress {...upload} />;
+}
+
 /** How a change of photo is going, and what to do when it has not worked. */
 export function PhotoStatus() {
   const { upload, working, notice } = useOwnPhoto();
   useFocusEffect(watchUpload);
 
-  if (working && working !== 'picking') {
-    return (
-      <View role="status" className="max-w-full flex-row items-center gap-2">
-        <ActivityIndicator aria-hidden color={colors.navy} />
-        <Text size="small" tone="soft" className="shrink">
-          {workLabels[working]}
-        </Text>
-      </View>
-    );
-  }
+  if (working === 'preparing') return <Busy label="Preparing photo" />;
+  if (working === 'removing') return <Busy label="Removing photo" />;
+  if (working === 'unconfirmed removal') return <Unconfirmed />;
   return (
     <>
       {notice && (
@@ -105,7 +121,7 @@ export function PhotoStatus() {
           )}
         </View>
       )}
-      {upload && (upload.failure ? <Failure {...upload} /> : <Progress {...upload} />)}
+      {upload && <UploadStatus {...upload} />}
     </>
   );
 }

@@ -8,18 +8,24 @@ import { Text } from '@/components/ui/Text';
 
 export interface PhotoReviewProps {
   uri: string;
+  confirmed: boolean;
   onConfirm: (uri: string) => void;
 }
 
 /** The picture as others will see it. Offline it may be confirmed too, and then waits for Retry. */
 export function RoundPreview(props: PhotoReviewProps & { otherAction?: ReactNode }) {
-  const { uri, onConfirm, otherAction } = props;
+  const { uri, confirmed, onConfirm, otherAction } = props;
   return (
     <FormBody
       footer={
         <ButtonRow>
           {otherAction}
-          <Button label="Use photo" className="grow" onPress={() => onConfirm(uri)} />
+          <Button
+            label="Use photo"
+            className="grow"
+            busy={confirmed}
+            onPress={() => onConfirm(uri)}
+          />
         </ButtonRow>
       }
     >
@@ -32,7 +38,7 @@ export function RoundPreview(props: PhotoReviewProps & { otherAction?: ReactNode
         <LocalPicture uri={uri} />
       </View>
       <Text tone="soft" className="text-center">
-        This is how your colleagues will see you.
+        This is how your colleagues will see you. Use photo saves it at once.
       </Text>
     </FormBody>
   );

@@ -7,6 +7,7 @@ import { DiscardGuard } from '@/components/form/DiscardGuard';
 import { FormBody } from '@/components/form/FormBody';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { FactRow, RowCard } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorText } from '@/components/ui/ErrorText';
 import { Panel } from '@/components/ui/Panel';
 import { PersonRow } from '@/components/ui/PersonRow';
@@ -26,12 +27,17 @@ const question = {
   dismissLabel: 'Keep the code open',
 };
 
+interface Props extends InvitedUser {
+  onInviteAnother?: () => void;
+}
+
 /** Shows a code that exists nowhere else, so leaving asks first until it is copied. */
-export function CodeHandover({ user, code }: InvitedUser) {
+export function CodeHandover({ user, code, onInviteAnother }: Props) {
   const navigation = useNavigation();
   const { org } = useAccount();
   const server = useSessionStore((state) => state.session?.server ?? '');
   const [copied, setCopied] = useState(false);
+  const [asking, setAsking] = useState(false);
   const [failure, setFailure] = useState<string>();
 
   async function copy() {
@@ -56,7 +62,21 @@ export function CodeHandover({ user, code }: InvitedUser) {
 
   return (
     <Screen title="One-time code" header="light" exit="close">
-      <FormBody footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <FormBody
+        footer={
+          <>
+            {onInviteAnother && (
+              <Button
+                label="Invite another"
+                icon="add"
+                variant="secondary"
+                onPress={copied ? onInviteAnother : () => setAsking(true)}
+              />
+            )}
+            <Button label="Done" onPress={navigation.goBack} />
+          </>
+        }
+      >
         <Panel tint="blue">
           <Text size="title" weight="bold" tone="navy" selectable className="py-2 text-center">
             {code}
@@ -90,6 +110,14 @@ export function CodeHandover({ user, code }: InvitedUser) {
           <FactRow label="Server address" value={server} />
         </RowCard>
       </FormBody>
+      <ConfirmSheet
+        {...question}
+        confirmLabel="Yes, invite another"
+        open={asking}
+        worksOffline
+        onConfirm={() => onInviteAnother?.()}
+        onClose={() => setAsking(false)}
+      />
       <DiscardGuard active={!copied} question={question} />
     </Screen>
   );

@@ -1,30 +1,41 @@
 import { roles, type Role } from '@employee-leave/core/permissions';
-import type { User } from '@employee-leave/core/schemas/people';
+import type { Person } from '@employee-leave/core/schemas/people';
 
 import { FieldRow, halfRow } from '@/components/form/FormBody';
 import { PersonField } from '@/components/form/PersonField';
 import { SelectField } from '@/components/form/SelectField';
+import { SwitchField } from '@/components/form/SwitchField';
 import { EmailField, TextField, verbatim } from '@/components/form/TextField';
 import type { FieldBinding } from '@/hooks/useSchemaForm';
 
+import { Warning } from '../../components/Warning';
 import { roleHints, roleNames } from '../roles';
 import type { UserValues } from '../user-form';
+import { OwnWeekFields } from './OwnWeekFields';
 
 const roleOptions = roles.map((value) => ({ value, label: roleNames[value] }));
 
 interface Props {
   field: {
     (name: 'role'): FieldBinding<Role>;
-    (name: Exclude<keyof UserValues, 'role'>): FieldBinding<string>;
+    (name: 'weekendDays'): FieldBinding<number[] | null>;
+    (name: 'worksHolidays'): FieldBinding<boolean>;
+    (
+      name: Exclude<keyof UserValues, 'role' | 'weekendDays' | 'worksHolidays'>,
+    ): FieldBinding<string>;
   };
   /** Who is being edited. */
-  user?: User;
+  userId?: string;
+  /** The superior that the form opened with. */
+  superior?: Person | null;
+  roleWarning?: string;
+  superiorWarning?: string;
 }
 
 /** Autofill is off throughout: it would offer the admin's own details. */
-export function UserFields({ field, user }: Props) {
+export function UserFields({ field, userId, superior, roleWarning, superiorWarning }: Props) {
   const role = field('role');
-  const superior = field('superiorId');
+  const superiorId = field('superiorId');
   return (
     <>
       <TextField
@@ -62,18 +73,26 @@ export function UserFields({ field, user }: Props) {
         />
       </FieldRow>
       <SelectField label="Role" options={roleOptions} hint={roleHints[role.value]} {...role} />
+      {!!roleWarning && <Warning message={roleWarning} />}
       <PersonField
         label="Superior"
         source="approvers"
         emptyLabel="Nobody"
-        initial={user?.approver}
-        excludeId={user?.id}
+        initial={superior}
+        excludeId={userId}
         hint={
-          superior.value
+          superiorId.value
             ? 'Decides their requests'
             : 'Needed to submit requests. Lists superiors and admins who are already invited'
         }
-        {...superior}
+        {...superiorId}
+      />
+      {!!superiorWarning && <Warning message={superiorWarning} />}
+      <OwnWeekFields {...field('weekendDays')} />
+      <SwitchField
+        label="Works on holidays"
+        hint="Leave on a holiday then costs a day, like any working day"
+        {...field('worksHolidays')}
       />
     </>
   );

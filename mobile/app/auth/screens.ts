@@ -1,0 +1,2 @@
+export { CreateOrganisationScreen } from './CreateOrganisationScreen';
+export { ChangePinScreen } from './pin/ChangePinScreen';

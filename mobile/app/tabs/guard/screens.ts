@@ -1,0 +1,2 @@
+export { GuardScreen } from './GuardScreen';
+export { NewExchangeScreen } from './NewExchangeScreen';

@@ -1,0 +1,4 @@
+export { ChangePasswordScreen } from './ChangePasswordScreen';
+export { EditProfileScreen } from './EditProfileScreen';
+export { NewPhotoScreen } from './NewPhotoScreen';
+export { ProfileScreen } from './ProfileScreen';

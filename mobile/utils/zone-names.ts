@@ -1,0 +1,1 @@
+export { namesOfZone } from '@employee-leave/core/time-zones';
