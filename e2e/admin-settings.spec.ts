@@ -2,7 +2,6 @@ import { addDays, weekdayOf } from '@employee-leave/core/calendar-date';
 
 import {
   button,
-  choose,
   confirm,
   decide,
   expect,
@@ -15,43 +14,65 @@ import {
   test,
   unlock,
 } from './support';
+import { choosePerson } from './support/choose-person';
 import { addShift, addShiftPair, cutOffServer } from './support/guard-duty';
 
 const toggle = (page, name) => page.getByRole('switch', { name }).click();
 
-test('the allowance form waits for the stored figures of that user and year', async ({
+test('the allowance form opens on current figures, and sends only what changed', async ({
   page,
   org,
 }) => {
+  const path = `/admin/users/${org.employee.id}/allowances/${org.year}`;
+  const entitled = `Entitled days in ${org.year}`;
   await decide(org.superior, await org.requestLeave(org.employee, org.week()), true);
   await signIn(page, org.admin);
   await openSection(page, 'Allowances');
-  await button(page, /^Emil Novak.*12 days$/).click();
-  await expect(field(page, 'Entitled days')).toHaveValue('12');
-  await expect(shown(page, 'Used5 days')).toBeVisible();
-  await fill(page, { 'Entitled days': '3', 'Carried days': '0,5' });
-  await expect(shown(page, 'Remaining−1.5 days')).toBeVisible();
+  await button(page, /^Emil Novak.*7 of 12 left$/).click();
+  await expect(field(page, entitled)).toHaveValue('12');
+  await expect(button(page, 'Save allowance')).toBeDisabled();
+  await org.admin.api.put(path, { laterYearsDays: 25 });
+  await fill(page, { [entitled]: '16,8', Note: 'Part-time' });
+  await expect(shown(page, '11.8')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Save allowance').click();
   await expect(shown(page, 'Allowance saved')).toBeVisible();
 
-  let answer;
-  const held = new Promise((resolve) => (answer = resolve));
-  await page.route('**/balance?*userId=*', (route) => held.then(() => route.continue()));
-  await button(page, /^Emil Novak.*3 days.*0\.5 carried/).click();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await expect(field(page, 'Entitled days')).toBeHidden();
-  answer();
-  await expect(field(page, 'Entitled days')).toHaveValue('3');
-  await expect(field(page, 'Carried days')).toHaveValue('0.5');
-  await button(page, 'Close').click();
+  await org.admin.api.put(path, { entitledDays: 14 });
+  await button(page, /^Emil Novak/).click();
+  await expect(field(page, entitled)).toHaveValue('14');
+  await expect(field(page, 'Entitled days in later years')).toHaveValue('25');
+});
 
-  await org.setAllowance(org.employee, org.year + 1, 20, 2);
-  await button(page, `Year: ${org.year}`).click();
-  await confirm(page, String(org.year + 1));
-  await button(page, /^Emil Novak.*20 days.*2 carried/).click();
-  await expect(field(page, 'Entitled days')).toHaveValue('20');
-  await expect(field(page, 'Carried days')).toHaveValue('2');
-  await expect(shown(page, `−1.5 days left in ${org.year}`)).toBeVisible();
+test('days carry up to the limit, and a typed figure above what was left is flagged', async ({
+  page,
+  org,
+}) => {
+  const lastYear = org.year - 1;
+  await org.admin.api.put(`/admin/users/${org.employee.id}/allowances/${lastYear}`, {
+    entitledDays: 8,
+  });
+  await signIn(page, org.admin);
+  await openSection(page, 'Allowances');
+  await button(page, /^Carry limit: 0 days/).click();
+  await expect(shown(page, /^The days that each person has left at the end of/)).toBeVisible();
+  await fill(page, { 'Days that may be carried': '5', Note: 'Staff agreement' });
+  await expect(shown(page, /change at once/)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Save limit').click();
+
+  await button(page, /^Emil Novak.*17 of 17 left$/).click();
+  await expect(field(page, 'Carried days')).toHaveAttribute('placeholder', 'Automatic: 5');
+  await fill(page, { 'Carried days': '9' });
+  await expect(shown(page, /^This is more than the 8 days/)).toBeVisible();
+  await button(page, 'Save allowance').click();
+  await button(page, /^Emil Novak.*21 of 21 left.*9 carried, but \d+ has 8 left$/).click();
+  await fill(page, { 'Carried days': '' });
+  await button(page, 'Save allowance').click();
+  await expect(button(page, /^Emil Novak.*17 of 17 left$/)).toBeVisible();
+
+  await button(page, /^Carry limit: 5 days/).click();
+  await expect(shown(page, /Staff agreement$/)).toBeVisible();
 });
 
 test("the allowance list marks who has none, and never shows another year's days", async ({
@@ -60,7 +81,7 @@ test("the allowance list marks who has none, and never shows another year's days
 }) => {
   await signIn(page, org.admin);
   await openSection(page, 'Allowances');
-  await expect(button(page, /^Emil Novak.*12 days/)).toBeVisible();
+  await expect(button(page, /^Emil Novak.*12 of 12 left/)).toBeVisible();
 
   let answer;
   const held = new Promise((resolve) => (answer = resolve));
@@ -125,7 +146,7 @@ test('a shift is refused by name when the clocks skip it or it clashes', async (
   await signIn(page, org.admin);
   await openSection(page, 'Guard shifts');
   await button(page, 'New shift').click();
-  await choose(page, 'Guard', 'Emil Novak');
+  await choosePerson(page, 'Guard', 'Emil Novak');
   await fill(page, {
     Post: 'Main gate',
     'Start date': clocksChange,
@@ -139,6 +160,8 @@ test('a shift is refused by name when the clocks skip it or it clashes', async (
   await expect(shown(page, /^Emil Novak has another shift during/)).toBeVisible();
   await fill(page, { 'End time': '06:00' });
   await button(page, 'Add shift').click();
+  await expect(shown(page, 'Shift added')).toBeVisible();
+  await button(page, 'Close').click();
   await expect(shown(page, /, 02:00 – 06:00$/)).toBeVisible();
 });
 
@@ -147,12 +170,12 @@ test("deleting one person's shift cancels its open exchange", async ({ page, org
   await signIn(page, org.admin);
   await openSection(page, 'Guard shifts');
   await expect(button(page, /^Delete/)).toHaveCount(2);
-  await choose(page, 'Shifts of', 'Sofia Marin');
+  await choosePerson(page, 'Shifts of', 'Sofia Marin');
   await expect(button(page, /^Delete/)).toHaveCount(1);
   await button(page, /^Delete Sofia Marin's shift/).click();
   await confirm(page, 'Yes, delete it');
   await expect(shown(page, 'No upcoming shifts')).toBeVisible();
-  await choose(page, 'Shifts of', 'Everyone');
+  await choosePerson(page, 'Shifts of', 'Everyone');
   await expect(button(page, /^Delete/)).toHaveAccessibleName(/Emil Novak/);
   expect((await org.employee.api.get('/guard-exchanges')).items[0].status).toBe('Cancelled');
 });
@@ -161,10 +184,12 @@ test('the organisation needs a working day, and only changes are sent', async ({
   const workdays = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
   await signIn(page, org.admin);
   await openSection(page, 'Organisation');
-  for (const day of workdays) await toggle(page, day);
+  for (const day of workdays) await page.getByRole('checkbox', { name: day }).click();
+  await expect(shown(page, /^Saving recounts pending and approved leave/)).toBeVisible();
   await button(page, 'Save changes').click();
+  await confirm(page, 'Yes, change it');
   await expect(shown(page, 'At least one day of the week must be a working day')).toBeVisible();
-  for (const day of workdays) await toggle(page, day);
+  for (const day of workdays) await page.getByRole('checkbox', { name: day }).click();
   await expect(button(page, 'Save changes')).toBeDisabled();
 
   await org.admin.api.patch('/admin/org', { weekendDays: [5] });
@@ -201,14 +226,12 @@ test('offline after a cold start, each list shows and nothing can be changed', a
     await openSection(page, section);
     await expect(button(page, lists[section])).toBeDisabled();
   }
-  await openSection(page, 'Allowances');
-  await expect(button(page, /^Copy/)).toBeDisabled();
   await openSection(page, 'Users');
   await button(page, lists.Users).click();
   await expect(button(page, 'Issue a new code')).toBeDisabled();
   await expect(button(page, 'Deactivate')).toBeDisabled();
   await button(page, `Allowance for ${org.year}`).click();
-  await expect(shown(page, 'Nothing saved on this device yet')).toBeVisible();
+  await expect(shown(page, 'Editing needs a connection')).toBeVisible();
   await button(page, 'Close').click();
   await openSection(page, 'Leave types');
   await button(page, lists['Leave types']).click();

@@ -23,6 +23,7 @@ import {
   submitLeave,
   test as base,
 } from './support';
+import { choosePerson } from './support/choose-person';
 import { clockSettings } from './support/clock';
 
 const test = base.extend({
@@ -61,7 +62,7 @@ test('from an empty server to 7 days remaining, through the screens alone', asyn
       [`Annual leave days in ${yearOf(today)}`]: '12',
     });
     await choose(admin, 'Role', role);
-    await choose(admin, 'Superior', superior);
+    await choosePerson(admin, 'Superior', superior);
     await button(admin, 'Invite').click();
     const code = await shown(admin, /^\w{4}-\w{4}-\w{4}$/).innerText();
     await button(admin, 'Done').click();
@@ -77,11 +78,14 @@ test('from an empty server to 7 days remaining, through the screens alone', asyn
     await expectAccessible(page);
     await button(page, 'Sign in').click();
     await choosePin(page);
-    await fill(page, { 'New password': 'password1' });
+    await fill(page, { 'New password': 'password1', 'Repeat password': 'password1' });
     await button(page, 'Save password').click();
     await expect(shown(page, /too common/)).toBeVisible();
     await expectAccessible(page);
-    await fill(page, { 'New password': 'tea at the north gate' });
+    await fill(page, {
+      'New password': 'tea at the north gate',
+      'Repeat password': 'tea at the north gate',
+    });
     await button(page, 'Save password').click();
     await expect(shown(page, '12 days remaining')).toBeVisible();
     return page;
@@ -97,6 +101,7 @@ test('from an empty server to 7 days remaining, through the screens alone', asyn
     'Your name': 'Amara Okafor',
     'E-mail': 'admin@example.org',
     Password: 'a long walk to the gate',
+    'Repeat password': 'a long walk to the gate',
   });
   await expect(admin.getByLabel('Time zone')).toHaveValue('Europe/London');
   await expect(admin.getByLabel('Country')).toHaveValue('GB');
@@ -124,6 +129,6 @@ test('from an empty server to 7 days remaining, through the screens alone', asyn
   await expect(shown(employee, '7 days remaining')).toBeVisible();
   await openTab(employee, 'History');
   await expect(
-    employee.getByRole('button', { name: /Annual leave.*Approved.*5 days/ }),
+    employee.getByRole('button', { name: /Annual leave.*5 days.*Approved/ }),
   ).toBeVisible();
 });

@@ -15,6 +15,7 @@ import {
   test,
   unlock,
 } from './support';
+import { choosePerson } from './support/choose-person';
 import { addShift, addShiftPair, cutOffServer } from './support/guard-duty';
 
 const NIGHT = /Mon \d+ \w+, 22:00 – Tue \d+ \w+, 06:00/.source;
@@ -25,7 +26,7 @@ const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 async function fillExchange(page, colleague) {
   await button(page, 'Guard exchange').click();
   await choose(page, 'Your shift', 'Main gate');
-  await choose(page, 'Colleague', colleague.fullName);
+  await choosePerson(page, 'Colleague', colleague.fullName);
   await choose(page, 'Their shift', 'North quay');
   await fill(page, { 'Note (optional)': 'A wedding' });
 }
@@ -76,9 +77,14 @@ test.describe('on devices far from the organisation', () => {
     await openTab(page, 'Guard');
     await expect(line(page, 'You take', `${DAY}North quay`)).toBeVisible();
     await expect(shown(page, /^Yara Haddad.*Approved$/)).toBeVisible();
+    await expect(page.getByRole('img', { name: 'New' })).toBeVisible();
+    await expect(tab(page, 'Guard')).toBeVisible();
     await expect(button(page, 'Cancel exchange')).toBeHidden();
-    await button(page, 'New exchange').click();
+    await tab(page, 'My shifts').click();
+    await expectAccessible(page);
+    await button(page, /North quay/).click();
     await expect(field(page, 'Your shift').locator('option')).toHaveText(['Choose', /North quay$/]);
+    await expect(field(page, 'Your shift')).toHaveValue(taken.id);
     expect((await org.admin.api.get('/admin/guard-shifts')).items).toMatchObject([
       { id: given.id, userId: colleague.id },
       { id: taken.id, userId: org.employee.id },
@@ -140,9 +146,9 @@ test('a refused request names its cause and keeps the form', async ({ page, org 
   await signIn(page, org.employee);
   await fillExchange(page, colleague);
 
-  await choose(page, 'Colleague', 'Sofia Marin');
+  await choosePerson(page, 'Colleague', 'Sofia Marin');
   await expect(shown(page, /^They have no upcoming shifts/)).toBeVisible();
-  await choose(page, 'Colleague', colleague.fullName);
+  await choosePerson(page, 'Colleague', colleague.fullName);
   await button(page, 'Request exchange').click();
   await expect(shown(page, "Choose one of your colleague's shifts")).toBeVisible();
   await choose(page, 'Their shift', 'North quay');
@@ -163,7 +169,7 @@ test('having no shift or no approver is explained', async ({ page, org }) => {
   const loner = await org.addPerson({ superiorId: null });
   await signIn(page, loner);
   await openTab(page, 'Guard');
-  await expect(shown(page, 'No exchanges sent yet')).toBeVisible();
+  await expect(shown(page, 'No upcoming shifts')).toBeVisible();
   await button(page, 'New exchange').click();
   await expect(shown(page, 'You have no upcoming shifts')).toBeVisible();
   await expectAccessible(page);
@@ -175,18 +181,19 @@ test('having no shift or no approver is explained', async ({ page, org }) => {
   await expect(button(page, 'Request exchange')).toBeDisabled();
 });
 
-test('offline after a cold start, both boxes show and nothing can be sent', async ({
+test('offline after a cold start, shifts and both boxes show and nothing can be sent', async ({
   page,
   org,
 }) => {
   const colleague = await org.addPerson();
   await (await addShiftPair(org, org.employee, colleague)).ask();
   await (await addShiftPair(org, colleague, org.employee, 1)).ask();
+  await addShift(org, org.employee, org.week(2).day(0), 'Car park');
   await signIn(page, org.employee);
   await openTab(page, 'Guard');
   await expect
     .poll(() => page.evaluate("localStorage['saved-data']"))
-    .toMatch(/^(?=.*"box":"sent")(?=.*\["shifts",)/);
+    .toMatch(/^(?=.*"box":"sent")(?=.*\["shifts",)(?=.*my-shifts)/);
 
   const reconnect = await cutOffServer(page);
   await page.reload();
@@ -196,8 +203,9 @@ test('offline after a cold start, both boxes show and nothing can be sent', asyn
   await expect(button(page, 'Decline')).toBeDisabled();
   await tab(page, 'Sent').click();
   await expect(button(page, 'Cancel exchange')).toBeDisabled();
-  await button(page, 'New exchange').click();
-  await choose(page, 'Your shift', 'Main gate');
+  await tab(page, 'My shifts').click();
+  await button(page, /Car park/).click();
+  await expect(field(page, 'Your shift').locator('option')).toHaveText(['Choose', /Car park$/]);
   await expect(button(page, 'Request exchange')).toBeDisabled();
   await reconnect();
   await expect(button(page, 'Request exchange')).toBeEnabled();

@@ -1,6 +1,6 @@
 import { addDays } from '@employee-leave/core/calendar-date';
 
-import { button, expect, fillLeave, shown, signIn, submitLeave, test } from './support';
+import { button, confirm, expect, fillLeave, shown, signIn, submitLeave, test } from './support';
 
 for (const [device, organisation] of [
   ['Pacific/Kiritimati', 'America/Anchorage'],
@@ -44,6 +44,13 @@ test('leave over New Year shows each year, and its parts link to each other', as
   await page.getByRole('button', { name: `The ${next} part` }).click();
   await expect(shown(page, new RegExp(`7 Jan ${next}$`))).toBeVisible();
   await expect(page.getByRole('button', { name: `The ${org.year} part` })).toBeVisible();
+
+  await button(page, 'Cancel request').click();
+  await expect(page.getByRole('dialog')).toContainText(`The ${org.year} part stays pending.`);
+  await confirm(page, 'Yes, cancel it');
+  await expect(shown(page, 'Cancelled by Emil Novak')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, new RegExp(`^The ${next} part.*Cancelled`))).toBeVisible();
 });
 
 test('a half day counts 0.5, and a weekend is refused', async ({ page, org }) => {
@@ -69,7 +76,7 @@ test('dates can be typed digit by digit', async ({ page, org }) => {
   await expect(page.getByLabel('End date')).toHaveValue(`${org.year + 1}-03-03`);
 });
 
-test('retrying a submit whose answer was lost files it once', async ({ page, org }) => {
+test('a submit whose answer was lost is filed once, and opens by itself', async ({ page, org }) => {
   await signIn(page, org.employee);
   await fillLeave(page, org.week());
   await page.route('**/leave-requests', async (route) => {
@@ -77,10 +84,7 @@ test('retrying a submit whose answer was lost files it once', async ({ page, org
     await route.fetch();
     await route.abort();
   });
-  await button(page, 'Submit request').click();
-  await expect(shown(page, /cannot be reached/)).toBeVisible();
-  await page.unrouteAll();
-  await button(page, 'Retry').click();
+  await submitLeave(page);
   await expect(shown(page, 'Submitted by Emil Novak')).toBeVisible();
   expect(await org.employee.api.get('/leave-requests')).toMatchObject({ total: 1 });
 });

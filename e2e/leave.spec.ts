@@ -1,4 +1,5 @@
 import {
+  anySpaces,
   approve,
   button,
   decide,
@@ -28,7 +29,7 @@ test('acceptance 1: Monday to Friday is pending with 5 days, which Home shows as
 
   await expect(shown(page, 'Pending')).toBeVisible();
   await expect(page.getByText(/^Working days\s*5$/)).toBeVisible();
-  await expect(page.getByText(/^Handover\s*Amara Okafor · 1$/)).toBeVisible();
+  await expect(shown(page, /^Handover\s*Amara Okafor · 1$/)).toBeVisible();
   await expect(shown(page, 'Submitted by Emil Novak')).toBeVisible();
   await expectAccessible(page);
 
@@ -90,6 +91,7 @@ test('acceptance 3: rejecting needs a note, which the employee then reads', asyn
   await page.getByLabel('Note').fill('<b>Short-staffed</b>');
   await expect(shown(page, 'Note required')).toBeHidden();
   await button(page, 'Reject').click();
+  await button(page, 'Yes, reject').click();
   await expect(shown(page, 'Nothing to decide')).toBeVisible();
 
   const employee = await newDevice();
@@ -131,7 +133,9 @@ test('acceptance 5: a day inside approved leave is refused as overlapping', asyn
   await signIn(page, org.employee);
   await fillLeave(page, org.week().days(3, 3));
   await button(page, 'Submit request').click();
-  await expect(shown(page, /^These dates overlap your approved request/)).toBeInViewport();
+  await expect(
+    shown(page, /^These dates overlap your approved request.* Ask Sofia Marin /),
+  ).toBeInViewport();
 });
 
 test('acceptance 6: cancelling asks first, then releases the reserved days', async ({
@@ -177,8 +181,8 @@ test('History filters by status and by the year of the leave', async ({ page, or
   });
   await signIn(page, org.employee);
   await openTab(page, 'History');
-  const rows = page.getByRole('button', { name: 'Annual leave' });
-  await expect(rows).toHaveText([/Pending.*5 days/, /Approved.*2 days/]);
+  const rows = page.getByRole('button', { name: /Annual leave.* · \d days/ });
+  await expect(rows).toHaveText([/5 days.*Pending/, /2 days.*Approved/].map(anySpaces));
 
   await openTab(page, 'Approved');
   await expect(rows).toHaveText([/Approved/]);

@@ -49,8 +49,8 @@ test('offline, an approver can read the inbox and decide nothing', async ({
 }) => {
   const request = await org.requestLeave(org.employee, org.week().days(0, 4));
   await signIn(page, org.superior);
-  await untilSaved(page, request.id);
   await openTab(page, 'Approvals');
+  await untilSaved(page, request.id);
   await page.getByRole('button', { name: /Emil Novak/ }).click();
   await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
   await context.setOffline(true);

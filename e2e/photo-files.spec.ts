@@ -43,25 +43,35 @@ test('a 12 megapixel photo is shrunk on the device, and leaves typing alone', as
   expect((await sharp(stored).metadata()).exif).toBeUndefined();
 });
 
-test('all eight orientations end upright', async ({ page, org }) => {
-  // How a camera stores an upright scene under each EXIF value: mirrored or not, then turned.
-  const turns = [0, 0, 180, 180, 270, 270, 90, 90];
+for (const format of ['jpeg', 'webp'] as const) {
+  test(`all eight orientations of a ${format} end upright`, async ({ page, org }) => {
+    // How a camera stores an upright scene under each EXIF value: mirrored or not, then turned.
+    const turns = [0, 0, 180, 180, 270, 270, 90, 90];
+    await openEditor(page, org.employee);
+    for (const [index, angle] of turns.entries()) {
+      const orientation = index + 1;
+      const scene = await quarters().flop([2, 4, 5, 7].includes(orientation)).png().toBuffer();
+      const file = sharp(scene).rotate(angle).withMetadata({ orientation }).toFormat(format);
+      await chooseFile(page, await file.toBuffer());
+      const upload = page.waitForResponse('**/me/photo');
+      await confirmPhoto(page);
+      await upload;
+      expect(await coloursOf(await storedPhoto(page, org.employee)), `${orientation}`).toEqual(
+        UPRIGHT,
+      );
+    }
+  });
+}
+
+test('a photo that lies on its side can be rotated', async ({ page, org }) => {
   await openEditor(page, org.employee);
-  for (const [index, angle] of turns.entries()) {
-    const orientation = index + 1;
-    const scene = await quarters().flop([2, 4, 5, 7].includes(orientation)).png().toBuffer();
-    const file = await sharp(scene).rotate(angle).withMetadata({ orientation }).jpeg().toBuffer();
-    await chooseFile(page, file);
-    const upload = page.waitForResponse('**/me/photo');
-    await confirmPhoto(page);
-    await upload;
-    expect(await coloursOf(await storedPhoto(page, org.employee)), `${orientation}`).toEqual(
-      UPRIGHT,
-    );
-  }
+  await chooseFile(page, await quarters().rotate(270).jpeg().toBuffer());
+  await button(page, 'Rotate').click();
+  await confirmPhoto(page, 'Photo updated');
+  expect(await coloursOf(await storedPhoto(page, org.employee))).toEqual(UPRIGHT);
 });
 
-test('the crop moves and zooms by keyboard, and can be adjusted after the preview', async ({
+test('the crop moves and zooms by keyboard, and keeps its place when adjusted and rotated', async ({
   page,
   org,
 }) => {
@@ -76,8 +86,8 @@ test('the crop moves and zooms by keyboard, and can be adjusted after the previe
   await button(page, 'Next').click();
   await button(page, 'Adjust').click();
   await expect(page.getByLabel('Zoom')).toHaveValue('5');
-  await confirmPhoto(page);
-  await expect(shown(page, 'Photo updated')).toBeVisible();
+  await button(page, 'Rotate').click();
+  await confirmPhoto(page, 'Photo updated');
   expect(await coloursOf(await storedPhoto(page, org.employee))).toEqual(Array(4).fill('green'));
 });
 
@@ -85,8 +95,7 @@ test('transparency ends on white', async ({ page, org }) => {
   const clear = { width: 99, height: 99, channels: 4, background: '#0000' } as const;
   await openEditor(page, org.employee);
   await chooseFile(page, await sharp({ create: clear }).png().toBuffer());
-  await confirmPhoto(page);
-  await expect(shown(page, 'Photo updated')).toBeVisible();
+  await confirmPhoto(page, 'Photo updated');
   expect(await coloursOf(await storedPhoto(page, org.employee))).toEqual(Array(4).fill('white'));
 });
 

@@ -1,12 +1,14 @@
 import type { Page, Route } from '@playwright/test';
 
 import { button, expect, expectAccessible, openTab, shown, signIn, test, unlock } from './support';
+import { goAway } from './support/device';
 import {
   chooseFile,
   coloursOf,
   confirmPhoto,
   givePhoto,
   openEditor,
+  postPhoto,
   quarters,
   savedProfile,
   storedPhoto,
@@ -51,7 +53,7 @@ test('a new photo shows at once; on failure the old returns, and Retry needs no 
   await expectAvatar(page, UPRIGHT);
   await openTab(page, 'Home');
   await (await held).abort();
-  await expect(shown(page, /did not upload. Retry from Profile/)).toBeVisible();
+  await expect(shown(page, /^Your new photo was not saved/)).toBeVisible();
 
   await openTab(page, 'Profile');
   await expectAvatar(page, UPSIDE_DOWN);
@@ -64,20 +66,54 @@ test('a new photo shows at once; on failure the old returns, and Retry needs no 
   expect(await coloursOf(await storedPhoto(page, org.employee))).toEqual(UPRIGHT);
 });
 
-test('a cancelled upload is silent, unless it had already arrived', async ({ page, org }) => {
+test('a cancelled upload keeps its crop, and cannot arrive afterwards', async ({ page, org }) => {
   await givePhoto(page, org.employee, await oldPhoto());
   await signIn(page, org.employee);
   await openTab(page, 'Profile');
-  await holdUpload(page);
+  const { held } = await holdUpload(page);
   await chooseFile(page, await newPhoto());
   await confirmPhoto(page);
+  const headers = (await held).request().headers();
   await button(page, 'Cancel upload').click();
+  await expect(shown(page, /^Photo not saved. You cancelled/)).toBeVisible();
   await expectAvatar(page, UPSIDE_DOWN);
-  await expect(page.getByRole('alert')).toHaveCount(0);
 
-  // The server finishes with the bytes after the app has let go.
+  // The bytes reach the server after the app has let go.
+  const late = await postPhoto(page, org.employee, await newPhoto(), headers['idempotency-key']);
+  expect(await late.json()).toMatchObject({ code: 'not_saved' });
+  expect(await coloursOf(await storedPhoto(page, org.employee))).toEqual(UPSIDE_DOWN);
+
+  await button(page, 'Retry upload').click();
+  await expect(shown(page, 'Photo updated')).toBeVisible();
+  await expectAvatar(page, UPRIGHT);
+});
+
+test('a double tap on Use photo does not reach the tab beneath', async ({ page, org }) => {
+  await signIn(page, org.employee);
+  await openTab(page, 'Profile');
+  await chooseFile(page, await newPhoto());
+  await button(page, 'Next').click();
+  // A stopped clock keeps the two taps together, however busy the machine is.
+  const { x = 0, y = 0 } = (await button(page, 'Use photo').boundingBox()) ?? {};
+  await page.clock.install();
+  await page.clock.pauseAt((await page.evaluate<number>('Date.now()')) + 5000);
+  await page.touchscreen.tap(x + 10, y + 10);
+  await page.clock.runFor(300);
+  await page.touchscreen.tap(x + 10, y + 10);
+  await page.clock.resume();
+  await expect(button(page, 'Change photo')).toBeVisible();
+  await expect(page).toHaveURL(/profile$/);
+});
+
+test('a photo that failed to load is tried again at the next refresh', async ({ page, org }) => {
   await givePhoto(page, org.employee, await newPhoto());
-  await expect(shown(page, /Too late to cancel/)).toBeVisible({ timeout: 20_000 });
+  await page.route('**/photos/*', (route) => route.fulfill({ status: 500 }));
+  await signIn(page, org.employee);
+  const failed = page.waitForResponse(/photos\/[^?]*$/);
+  await openTab(page, 'Profile');
+  await failed;
+  await page.unroute('**/photos/*');
+  await goAway(page, 1);
   await expectAvatar(page, UPRIGHT);
 });
 
@@ -130,8 +166,7 @@ test('the crop survives the lock', async ({ page, org }) => {
   await expect(page.getByLabel('Zoom')).toBeHidden();
   await unlock(page);
   await expect(page.getByLabel('Zoom')).toHaveValue('3');
-  await confirmPhoto(page);
-  await expect(shown(page, 'Photo updated')).toBeVisible();
+  await confirmPhoto(page, 'Photo updated');
 });
 
 test('the photo enlarges, and removing it brings the initials back', async ({ page, org }) => {
@@ -172,5 +207,6 @@ test('lists load the small photo, which is kept until sign-out', async ({ page, 
 
   await openTab(page, 'Profile');
   await button(page, 'Sign out').click();
+  await button(page, 'Yes, sign out').click();
   await expect.poll(() => page.evaluate(kept)).toBe(0);
 });

@@ -8,6 +8,7 @@ import {
   expectAccessible,
   heading,
   PIN,
+  shown,
   signIn,
   test,
   unlock,
@@ -43,7 +44,7 @@ test('check 8: five wrong PINs return to full sign-in', async ({ page, org, serv
   await expectAccessible(page);
 
   await page.reload();
-  await expect(page.getByText('Wrong PIN. 1 try left.')).toBeVisible();
+  await expect(page.getByText('1 try left.', { exact: true })).toBeVisible();
   await enterWrongPins(page, 1);
   await expect(page.getByText(/^Too many wrong PINs/)).toBeVisible();
   await expect.poll(() => stored(page)).toBe('{}');
@@ -75,7 +76,7 @@ test('Change PIN needs the old one and shares the count', async ({ page, org }) 
   await expectAccessible(page);
   await goAway(page, 5);
   await expect(heading(page, 'Enter your PIN')).toBeVisible();
-  await expect(page.getByText('Wrong PIN. 3 tries left.')).toBeVisible();
+  await expect(page.getByText('3 tries left.', { exact: true })).toBeVisible();
   await unlock(page);
 
   await enterPin(page, 'Current PIN');
@@ -154,11 +155,14 @@ test('a deep link meets the lock, and opens after it', async ({ page, org }) => 
   await expect(page.getByText('Family visit')).toBeVisible();
 });
 
-test('the whole keypad shows on a small phone', async ({ page, org }) => {
+test('the whole keypad shows on a small phone, under the longest name', async ({ page, org }) => {
+  const fullName = 'W'.repeat(100);
+  await org.employee.api.patch('/me', { fullName });
   await page.setViewportSize({ width: 320, height: 568 });
   await signIn(page, org.employee);
   await page.reload();
   await expect(heading(page, 'Enter your PIN')).toBeInViewport({ ratio: 1 });
+  await expect(shown(page, fullName)).toBeInViewport({ ratio: 1 });
   for (const name of ['Forgot your PIN?', 'Not you?']) {
     await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
   }

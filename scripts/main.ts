@@ -8,6 +8,7 @@ const commands: Record<string, () => Promise<Command>> = {
   bench: async () => (await import('./commands/bench')).bench,
   build: async () => (await import('./commands/build')).build,
   demo: async () => (await import('./commands/demo')).demo,
+  dev: async () => (await import('./commands/dev')).dev,
   icons: async () => (await import('./commands/icons')).icons,
   phone: async () => (await import('./commands/phone')).phone,
   start: async () => (await import('./commands/start')).start,

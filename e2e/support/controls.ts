@@ -8,12 +8,21 @@ export const heading = (page: Page, name: string) =>
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
+/** Playwright takes a no-break space for a space in a string, but not in a pattern. */
+export const anySpaces = (pattern: RegExp) =>
+  new RegExp(pattern.source.replaceAll(' ', '(?:\\s+)'), pattern.flags);
+
 /** Covered screens stay in the page, so the same words can be there twice. */
 export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+  page
+    .getByText(typeof text === 'string' ? text : anySpaces(text), { exact: true })
+    .filter({ visible: true });
 
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+
+export const doubleTextSize = (page: Page) =>
+  page.evaluate("document.documentElement.style.fontSize = '200%'");
 
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });

@@ -33,7 +33,7 @@ export async function addShiftPair(org: TestOrg, requester: Member, colleague: M
 
 /** The page's own files still load, as a phone has them on board; the server's answers do not. */
 export async function cutOffServer(page: Page) {
-  const isCall = (url: URL) => !url.pathname.startsWith('/app');
+  const isCall = (url: URL) => !/^\/app\b/.test(url.pathname);
   await page.route(isCall, (route) => route.abort());
   return () => page.unroute(isCall);
 }

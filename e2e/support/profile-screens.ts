@@ -1,11 +1,11 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { User } from '@employee-leave/core/schemas/people';
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import type { Member } from '../../scripts/lib/organisation';
-import { button, openTab, signIn } from '.';
+import { button, openTab, shown, signIn } from '.';
 
 export const savedProfile = (member: Member) => member.api.get<User>('/me');
 
@@ -23,9 +23,11 @@ export async function chooseFile(page: Page, buffer: Buffer, mimeType = 'image/j
   await (await dialog).setFiles({ name: 'photo.jpg', mimeType, buffer });
 }
 
-export async function confirmPhoto(page: Page) {
+/** Looks for the toast first, since it may be gone by the time the screen has closed. */
+export async function confirmPhoto(page: Page, toast?: string) {
   await button(page, 'Next').click();
   await button(page, 'Use photo').click();
+  if (toast) await expect(shown(page, toast)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'New photo' })).toBeHidden();
 }
 
@@ -69,10 +71,13 @@ export async function storedPhoto(page: Page, member: Member): Promise<Buffer> {
   return response.body();
 }
 
-export async function givePhoto(page: Page, member: Member, buffer: Buffer) {
-  const response = await page.request.post('/me/photo', {
-    headers: { authorization: `Bearer ${member.token}` },
+export function postPhoto(page: Page, member: Member, buffer: Buffer, key: string = randomUUID()) {
+  return page.request.post('/me/photo', {
+    headers: { authorization: `Bearer ${member.token}`, 'idempotency-key': key },
     multipart: { photo: { name: 'photo.jpg', mimeType: 'image/jpeg', buffer } },
   });
-  await expect(response).toBeOK();
+}
+
+export async function givePhoto(page: Page, member: Member, buffer: Buffer) {
+  await expect(await postPhoto(page, member, buffer)).toBeOK();
 }

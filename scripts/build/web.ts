@@ -2,6 +2,7 @@ import { exportApp } from '../lib/expo';
 import { webDir } from '../lib/paths';
 import { compressFolder } from './compress';
 import type { BuildPart } from './freshness';
+import { writeManifest } from './manifest';
 import { writeServiceWorker } from './service-worker';
 
 export const web: BuildPart = {
@@ -17,6 +18,7 @@ export const web: BuildPart = {
   async make() {
     console.error('Building the web app');
     await exportApp(['web'], webDir);
+    writeManifest(webDir);
     await writeServiceWorker(webDir);
     // Compression must come last.
     await compressFolder(webDir);

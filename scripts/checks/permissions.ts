@@ -22,7 +22,11 @@ const androidPermissions = [
 // Gradle fetches androidx.biometric for secure-store, so its manifest is not here to read.
 const fromGradle = ['USE_BIOMETRIC', 'USE_FINGERPRINT'];
 
-const iosPermissions = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const iosPermissions = [
+  'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 function readAll(cwd: string, pattern: string): string {
   const files = globSync(pattern, { cwd, absolute: true, followSymbolicLinks: false });
@@ -43,7 +47,7 @@ function mergedPermissions(manifests: string): string[] {
   return [...asked].flatMap(([label, name]) => (removed.has(name) ? [] : [label])).sort();
 }
 
-/** Generates the native projects from a copy of the app, and checks what they ask the user for. */
+/** Generates the native projects from a copy of the app, and checks their permissions and settings. */
 export async function checkPermissions(): Promise<void> {
   // Inside the checkout, so that the copy finds the installed packages.
   const copy = join(cacheDir, 'prebuild');
@@ -65,6 +69,7 @@ export async function checkPermissions(): Promise<void> {
   );
   assert.deepEqual(mergedPermissions(app + libraries), androidPermissions);
   assert.match(app, /android:allowBackup="false"/);
+  assert.match(app, /android:supportsRtl="false"/);
   assert.match(readAll(copy, 'android/**/MainActivity.kt'), /setRecentsScreenshotEnabled\(false\)/);
 
   if (platform === 'all') {
@@ -75,6 +80,10 @@ export async function checkPermissions(): Promise<void> {
       /Allow \$\(PRODUCT_NAME\)/,
       "A permission has a plugin's stock text",
     );
+    assert.match(plist, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+    const delegate = readAll(copy, 'ios/*/AppDelegate.swift');
+    assert.match(delegate, /ExpoReactNativeFactoryProvider/);
+    assert.match(delegate, /didEnterBackgroundNotification[^]*UIActivityViewController/);
   }
   remove(copy);
 }

@@ -39,6 +39,8 @@ export async function jest(args: string[]): Promise<Tally> {
   return jestTally();
 }
 
+export const layout = (args: string[]) => jest(['--config=jest.layout.config.js', ...args]);
+
 export async function playwright(args: string[]): Promise<Tally> {
   await ensureChromium();
   await build();

@@ -34,18 +34,23 @@ function draw(size: number, shapes: string) {
   return sharp(Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" ${box}>${shapes}</svg>`));
 }
 
-/** Draws the pictures in mobile/assets again, for when the theme or the drawing changes. */
+/** Draws the pictures in mobile/assets and mobile/public again, for when the theme or the drawing changes. */
 export async function icons(): Promise<void> {
   const pictures = {
     // The App Store refuses an icon with an alpha channel.
-    icon: draw(1024, ground(0) + calendar).removeAlpha(),
+    'assets/icon': draw(1024, ground(0) + calendar).removeAlpha(),
     // Android's launchers crop to any shape outside the middle 61%, and its splash to a circle.
-    'icon-foreground': draw(1024, scaled(0.68)),
-    'icon-background': draw(432, ground(0)),
-    splash: draw(1024, calendar),
-    favicon: draw(96, ground(22) + scaled(1.15)),
+    'assets/icon-foreground': draw(1024, scaled(0.68)),
+    'assets/icon-background': draw(432, ground(0)),
+    'assets/splash': draw(1024, calendar),
+    'assets/favicon': draw(96, ground(22) + scaled(1.15)),
+    // For a home screen. iOS rounds the corners itself, and Android crops outside the middle 80%.
+    'public/icon-192': draw(192, ground(22) + calendar),
+    'public/icon-512': draw(512, ground(22) + calendar),
+    'public/icon-maskable': draw(512, ground(0) + scaled(0.88)),
+    'public/apple-touch-icon': draw(180, ground(0) + calendar).removeAlpha(),
   };
   for (const [name, picture] of Object.entries(pictures)) {
-    await picture.png({ compressionLevel: 9 }).toFile(join(mobileDir, 'assets', `${name}.png`));
+    await picture.png({ compressionLevel: 9 }).toFile(join(mobileDir, `${name}.png`));
   }
 }

@@ -3,7 +3,7 @@ import { mkdirSync } from 'node:fs';
 import { checkBundles } from '../checks/bundles';
 import { checkPackage } from '../checks/package';
 import { checkPermissions } from '../checks/permissions';
-import { commandOf, jest, playwright, vitest, type Tally } from '../checks/runners';
+import { commandOf, jest, layout, playwright, vitest, type Tally } from '../checks/runners';
 import { Failure } from '../lib/failure';
 import { cacheDir } from '../lib/paths';
 import { runNode, script } from '../lib/processes';
@@ -21,6 +21,7 @@ const steps = new Map<string, Step>([
   ['types', types],
   ['server', vitest],
   ['app', jest],
+  ['layout', layout],
   ['bundles', checkBundles],
   ['permissions', checkPermissions],
   ['e2e', playwright],

@@ -53,6 +53,9 @@ export async function addGuardDuty(org: NewOrg, staff: Staff): Promise<void> {
   await decide(sofia, await approved.answer(true), true);
   const rejected = await offer(priya, kwame, 3, 'Concert tickets');
   await decide(sofia, await rejected.answer(true), false, 'A senior guard must be on that day');
+  const undone = await (await offer(tomas, mei, 5, 'Football final')).answer(true);
+  await decide(sofia, undone, true);
+  await org.admin.api.delete(`/admin/guard-shifts/${undone.colleagueShiftId}`);
   await (await offer(tomas, leila, 3, 'I have a driving test')).answer(true);
   await offer(kwame, emil, 4, 'Could you take this one? I have a hospital appointment');
 }

@@ -1,4 +1,5 @@
 import type { Role } from '@employee-leave/core/permissions';
+import type { Invitation } from '@employee-leave/core/schemas/people';
 
 import type { Member, NewOrg } from '../lib/organisation';
 
@@ -9,7 +10,7 @@ export async function addStaff(org: NewOrg) {
   let hired = 0;
 
   function team(department: string, superior: Member, role: Role = 'employee') {
-    return async (fullName: string, position: string) => {
+    return async (fullName: string, position: string, more: Partial<Invitation> = {}) => {
       hired += 1;
       const member = await org.enrol({
         fullName,
@@ -20,6 +21,7 @@ export async function addStaff(org: NewOrg) {
         role,
         superiorId: superior.id,
         entitledDays: role === 'superior' ? 25 : 20,
+        ...more,
       });
       // London numbers that are reserved for fiction.
       await member.api.patch('/me', { phone: `020 7946 0${100 + hired}` });
@@ -43,6 +45,11 @@ export async function addStaff(org: NewOrg) {
     nia: await office("Nia O'Dara", 'Payroll clerk'),
     jonas: await office('Jonas Müller', 'Rota planner'),
     wulan: await office('Wulandari', 'Receptionist'),
+    owen: await security('Owen Pryce', 'Weekend guard', {
+      weekendDays: [1, 2, 3],
+      worksHolidays: true,
+    }),
+    rosa: await security('Rosa Ferreira', 'Guard'),
   };
 
   // The head of the organisation needs an approver too.
@@ -51,8 +58,5 @@ export async function addStaff(org: NewOrg) {
     position: 'Managing director',
     superiorId: daniel.id,
   });
-  await org.setAllowance(org.admin, org.year, 28);
-  await org.setAllowance(org.admin, org.year + 1, 28);
-  await org.setAllowance(staff.emil, org.year, 20, 2.5);
   return staff;
 }

@@ -57,25 +57,29 @@ export async function createOrganisation(
     unpaid: typeNamed('Unpaid leave'),
   };
 
-  async function setAllowance(user: User, inYear: number, entitledDays: number, carriedDays = 0) {
+  async function setAllowance(
+    user: User,
+    inYear: number,
+    entitledDays: number,
+    carriedDays?: number,
+  ) {
     const path = `/admin/users/${user.id}/allowances/${inYear}`;
     await admin.api.put(path, { entitledDays, carriedDays });
   }
 
-  /** Invites someone, with their days for this year and the next, and gives them a password. */
+  /** Invites someone and gives them a password. */
   async function enrol(invitation: Invitation): Promise<Member> {
     const { user, code } = await admin.api.post<InvitedUser>('/admin/users', invitation);
     const session = await nobody.post<SignedIn>('/auth/sign-in', { email: user.email, code });
     const joined = member(session, randomPassword());
     await joined.api.put('/me/password', { password: joined.password });
-    if (invitation.entitledDays) await setAllowance(user, year + 1, invitation.entitledDays);
     return joined;
   }
 
   /** Submits annual leave unless told otherwise. Over New Year, this gives the earlier part. */
-  async function requestLeave(owner: Member, leave: LeaveDetails): Promise<LeaveRequest> {
+  async function requestLeave(sender: Member, leave: LeaveDetails): Promise<LeaveRequest> {
     const body = { leaveTypeId: leaveTypes.annual.id, reason: 'Family visit', ...leave };
-    const { items } = await owner.api.post<{ items: [LeaveRequest] }>('/leave-requests', body);
+    const { items } = await sender.api.post<{ items: [LeaveRequest] }>('/leave-requests', body);
     return items[0];
   }
 

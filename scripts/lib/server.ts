@@ -8,6 +8,7 @@ import { end, spawnNode, succeeded } from './processes';
 export interface RunningServer {
   /** The origin, such as `http://127.0.0.1:41234`. */
   url: string;
+  dataDir: string;
   child: ChildProcess;
   /** Runs another `employee-leave` command on the same data, and gives what it printed. */
   command(...args: string[]): Promise<string>;
@@ -61,6 +62,7 @@ export async function startServer(
 
   return {
     url: await addressOf(child),
+    dataDir,
     child,
     async command(...args) {
       const { stdout } = await promisify(execFile)(process.execPath, [cli, ...args], { env });
