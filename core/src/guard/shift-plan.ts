@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type CalendarDate } from '../calendar-date';
+import { addDays, daysBetween, weekdayOf, type CalendarDate } from '../calendar-date';
 import { formatDate } from '../format';
 import type { Outcome, Problem, ProblemCode } from '../problem';
 import { instantOf, wallTimeOf, type TimeSpan } from '../zoned-time';
@@ -72,7 +72,7 @@ export function expandPlan(plan: ShiftPlan, clock: OrgClock): Outcome<TimeSpan[]
 
   const start = wallTimeOf(plan.startsAt, clock.timeZone);
   const end = wallTimeOf(plan.endsAt, clock.timeZone);
-  const nights = (Date.parse(end.date) - Date.parse(start.date)) / (24 * HOUR_MS);
+  const nights = daysBetween(start.date, end.date);
   const shifts: TimeSpan[] = [];
   const skipped: CalendarDate[] = [];
   const overlapping: CalendarDate[] = [];

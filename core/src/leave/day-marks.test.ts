@@ -2,17 +2,32 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { anyCalendar, anyRange, holds } from '../testing/properties';
-import { chargedDates, chargedDays, givenBackRanges, heldRanges, markDays } from './day-marks';
+import {
+  chargedDates,
+  chargedDays,
+  chargedPlaces,
+  givenBackRanges,
+  heldRanges,
+  markDays,
+} from './day-marks';
 import { daysGivenBack, markGivenBack } from './give-back';
 import { countWorkingDays, datesIn } from './working-days';
 
 test('a range counts only the charged dates inside it', () => {
   const leave = { startDate: '2027-04-29', dayMarks: 'cc--cbc', halfDay: false };
   expect(chargedDays(leave, { startDate: '2027-04-01', endDate: '2027-04-30' })).toBe(2);
-  expect(chargedDates(leave, { startDate: '2027-05-01', endDate: '2027-05-31' })).toEqual([
-    '2027-05-03',
-    '2027-05-05',
-  ]);
+  expect(chargedPlaces(leave, { startDate: '2027-05-01', endDate: '2027-05-31' })).toEqual([2, 4]);
+});
+
+test('the charged places of any range are those of the charged dates that it holds', () => {
+  holds(
+    fc.property(anyRange(30, 25), anyCalendar, anyRange(30, 25), (dates, calendar, range) => {
+      const leave = { ...dates, dayMarks: markDays(dates, calendar) };
+      expect(chargedPlaces(leave, range).map((place) => range.dates[place])).toEqual(
+        chargedDates(leave).filter((date) => range.dates.includes(date)),
+      );
+    }),
+  );
 });
 
 test('after any give-backs, each date is held or given back, and each day is charged or came back once', () => {

@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate, type DateRange } from '../calendar-date';
+import { addDays, daysBetween, type CalendarDate, type DateRange } from '../calendar-date';
 import { costOf, datesIn, isWorkingDay, type WorkCalendar } from './working-days';
 
 export const CHARGED = 'c';
@@ -29,16 +29,26 @@ export function isWithin(date: CalendarDate, range: DateRange): boolean {
 }
 
 /** The dates on which the person is away from work. */
-export function chargedDates(leave: MarkedLeave, within?: DateRange): CalendarDate[] {
-  const dates = Array.from(leave.dayMarks).flatMap((mark, index) =>
-    mark === CHARGED ? addDays(leave.startDate, index) : [],
+export function chargedDates({ startDate, dayMarks }: MarkedLeave): CalendarDate[] {
+  return Array.from(dayMarks).flatMap((mark, index) =>
+    mark === CHARGED ? addDays(startDate, index) : [],
   );
-  return within ? dates.filter((date) => isWithin(date, within)) : dates;
+}
+
+/** Where the charged dates fall among the dates of a range. Its first date is 0. */
+export function chargedPlaces({ startDate, dayMarks }: MarkedLeave, range: DateRange): number[] {
+  const start = daysBetween(range.startDate, startDate);
+  const last = Math.min(start + dayMarks.length - 1, daysBetween(range.startDate, range.endDate));
+  const places = [];
+  for (let place = Math.max(0, start); place <= last; place += 1) {
+    if (dayMarks[place - start] === CHARGED) places.push(place);
+  }
+  return places;
 }
 
 export function chargedDays(leave: MarkedLeave & { halfDay: boolean }, within?: DateRange): number {
   const count = within
-    ? chargedDates(leave, within).length
+    ? chargedPlaces(leave, within).length
     : leave.dayMarks.split(CHARGED).length - 1;
   return costOf(count, leave.halfDay);
 }

@@ -5,7 +5,7 @@ import type { TeamCalendar, TeamDay } from '@employee-leave/core/schemas/team';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { holidaysWithin, type OrgDates } from '../org/holidays';
-import { datesAway, walkLeave, type Selection } from './walk';
+import { placesAway, walkLeave, type Selection } from './walk';
 
 const findHolidays = prepared((db, p: OrgDates) => holidaysWithin(db, p).select(['date', 'name']));
 
@@ -18,18 +18,17 @@ export async function countAway(
   const { range, viewer } = selection;
   const holidays = await findHolidays(db, { ...range, orgId: viewer.orgId });
   const holidayOn = new Map(holidays.map(({ date, name }) => [date, name]));
-  const days = new Map<CalendarDate, TeamDay>();
-  for (const date of datesIn(range)) {
-    days.set(date, { date, approved: 0, pending: 0, holiday: holidayOn.get(date) ?? null });
-  }
+  const days = datesIn(range).map((date): TeamDay => {
+    return { date, approved: 0, pending: 0, holiday: holidayOn.get(date) ?? null };
+  });
 
   for await (const batch of walkLeave(db, selection)) {
     for (const leave of batch) {
-      for (const date of datesAway(leave, range, today)) {
-        const day = days.get(date);
+      for (const place of placesAway(leave, range, today)) {
+        const day = days[place];
         if (day) day[leave.status === 'Approved' ? 'approved' : 'pending'] += 1;
       }
     }
   }
-  return { days: [...days.values()] };
+  return { days };
 }

@@ -4,9 +4,14 @@ import type { Page } from '@employee-leave/core/schemas/lists';
 import type { TeamLeave, TeamLeaveQuery } from '@employee-leave/core/schemas/team';
 
 import { toPage, windowOf } from '../db/keyset';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { loadDirectory } from '../people/directory';
-import { datesAway, walkLeave, type FoundLeave, type Selection } from './walk';
+import { placesAway, walkLeave, type FoundLeave, type Selection } from './walk';
+
+const findTypeNames = prepared((db, p: { orgId: string }) =>
+  db.selectFrom('leaveTypes').select(['id', 'name']).where('orgId', '=', p.orgId),
+);
 
 /** Adds each request's person, type and days, in two queries for all. */
 export async function toTeamLeave(
@@ -17,11 +22,7 @@ export async function toTeamLeave(
   if (found.length === 0) return [];
   const userIds = found.map(({ userId }) => userId);
   const people = await loadDirectory(db, userIds);
-  const types = await db
-    .selectFrom('leaveTypes')
-    .select(['id', 'name'])
-    .where('orgId', '=', viewer.orgId)
-    .execute();
+  const types = await findTypeNames(db, viewer);
   const typeNames = new Map(types.map(({ id, name }) => [id, name]));
 
   return found.map((row) => {
@@ -51,7 +52,7 @@ export async function listTeamLeave(
   const wasListed = (leave: FoundLeave) =>
     leave.userId === userId && leave.startDate + leave.id <= startDate + afterId;
   const isWanted = (leave: FoundLeave) =>
-    query.only !== 'away' || datesAway(leave, selection.range, today).length > 0;
+    query.only !== 'away' || placesAway(leave, selection.range, today).length > 0;
 
   const found = [];
   for await (const batch of walkLeave(db, selection, {

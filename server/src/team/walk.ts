@@ -1,11 +1,12 @@
 import {
+  daysBetween,
   rangesOverlap,
   wholeYear,
   yearOf,
   type CalendarDate,
   type DateRange,
 } from '@employee-leave/core/calendar-date';
-import { chargedDates, heldRanges } from '@employee-leave/core/leave/day-marks';
+import { chargedPlaces, heldRanges } from '@employee-leave/core/leave/day-marks';
 import { liveLeaveStatuses } from '@employee-leave/core/leave/status';
 import type { Viewer } from '@employee-leave/core/permissions';
 import type { TeamQuery } from '@employee-leave/core/schemas/team';
@@ -113,7 +114,13 @@ export async function* walkLeave(
   }
 }
 
-/** When the request keeps its owner from work. A deactivated person is away only in the past. */
-export function datesAway(leave: FoundLeave, range: DateRange, today: CalendarDate) {
-  return chargedDates(leave, range).filter((date) => leave.active || date < today);
+/**
+ * The places in the range of the dates on which the request keeps its owner from work. A
+ * deactivated person is away only in the past.
+ */
+export function placesAway(leave: FoundLeave, range: DateRange, today: CalendarDate): number[] {
+  const places = chargedPlaces(leave, range);
+  if (leave.active) return places;
+  const placeOfToday = daysBetween(range.startDate, today);
+  return places.filter((place) => place < placeOfToday);
 }
