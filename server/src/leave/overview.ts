@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@employee-leave/core/calendar-date';
+import { onwardsFrom, type CalendarDate } from '@employee-leave/core/calendar-date';
 import { heldRanges } from '@employee-leave/core/leave/day-marks';
 import { liveLeaveStatuses } from '@employee-leave/core/leave/status';
 import type { LeaveOverview, LeaveSummary } from '@employee-leave/core/schemas/leave';
@@ -13,6 +13,8 @@ import {
   findSuperiorName,
   selectRequests,
   toLeaveRequest,
+  touches,
+  withYears,
   type StoredRequest,
 } from './requests';
 
@@ -27,7 +29,7 @@ export async function readOverview(
   const own = selectRequests(db).where('r.userId', '=', userId);
   const unfinished = await own
     .where('r.status', 'in', liveLeaveStatuses)
-    .where('r.endDate', '>=', today)
+    .where(touches(withYears(onwardsFrom(today))))
     .execute();
   const comingUp = unfinished
     .flatMap((request) => {

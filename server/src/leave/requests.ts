@@ -1,10 +1,10 @@
-import { rangesOverlap, type DateRange } from '@employee-leave/core/calendar-date';
+import { rangesOverlap, yearOf, type DateRange } from '@employee-leave/core/calendar-date';
 import { givenBackRanges, heldRanges } from '@employee-leave/core/leave/day-marks';
 import { fromTenths } from '@employee-leave/core/leave/days';
 import { liveLeaveStatuses, type LeaveStatus } from '@employee-leave/core/leave/status';
 import { canReadRecordsOf, type Viewer } from '@employee-leave/core/permissions';
 import type { LeaveRequest, LeaveRequestPage } from '@employee-leave/core/schemas/leave';
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import { inWindow, mapPage, toPage, windowOf, type PageQuery, type PageWindow } from '../db/keyset';
 import { prepared } from '../db/prepared';
@@ -104,6 +104,17 @@ export async function findSuperiorName(db: Db, userId: string): Promise<string |
   return superior?.fullName ?? null;
 }
 
+export type DatesAndYears = DateRange & { firstYear: number; lastYear: number };
+
+export function withYears({ startDate, endDate }: DateRange): DatesAndYears {
+  return { startDate, endDate, firstYear: yearOf(startDate), lastYear: yearOf(endDate) };
+}
+
+/** A request `r` never leaves its year, so the years let the index skip all other history. */
+export const touches = ({ startDate, endDate, firstYear, lastYear }: DatesAndYears) =>
+  sql<SqlBool>`r.year between ${firstYear} and ${lastYear}
+    and r."endDate" >= ${startDate} and r."startDate" <= ${endDate}`;
+
 /**
  * The stretches of these users' Pending and Approved leave that share a date with the range. A
  * request with dates given back from its middle is two stretches.
@@ -111,12 +122,11 @@ export async function findSuperiorName(db: Db, userId: string): Promise<string |
 export async function findLiveLeave(db: Db, wanted: DateRange & { userIds: string[] }) {
   if (wanted.userIds.length === 0) return [];
   const rows = await db
-    .selectFrom('leaveRequests')
+    .selectFrom('leaveRequests as r')
     .select(['userId', 'startDate', 'endDate', 'dayMarks', 'status', 'halfDay'])
     .where('userId', 'in', wanted.userIds)
     .where('status', 'in', liveLeaveStatuses)
-    .where('endDate', '>=', wanted.startDate)
-    .where('startDate', '<=', wanted.endDate)
+    .where(touches(withYears(wanted)))
     .execute();
   return rows.flatMap(({ userId, status, halfDay, ...marked }) =>
     heldRanges(marked)
