@@ -7,6 +7,7 @@ import type {
   TimelineEvent,
 } from '@employee-leave/core/schemas/leave';
 
+import { prepared } from '../db/prepared';
 import type { Db, LeaveEventRow } from '../db/tables';
 import { loadDirectory, type Directory } from '../people/directory';
 import {
@@ -43,6 +44,15 @@ export async function loadOtherParts(db: Db, requests: StoredRequest[]) {
       });
 }
 
+const findEvents = prepared((db, p: { id: string }) =>
+  db
+    .selectFrom('leaveEvents')
+    .selectAll()
+    .where('requestId', '=', p.id)
+    .orderBy('at')
+    .orderBy('id'),
+);
+
 const endings = { Approved: 'approved', Rejected: 'rejected', Cancelled: 'cancelled' } as const;
 
 // Submitting and deciding each happen once, so the request's own columns record them.
@@ -77,14 +87,8 @@ export async function toDetail(
   viewer: Viewer,
   { request, owner }: FoundRequest,
 ): Promise<LeaveRequestDetail> {
-  const { id, userId, approverId, handoverUserId, recordedById } = request;
-  const events = await db
-    .selectFrom('leaveEvents')
-    .selectAll()
-    .where('requestId', '=', id)
-    .orderBy('at')
-    .orderBy('id')
-    .execute();
+  const { userId, approverId, handoverUserId, recordedById } = request;
+  const events = await findEvents(db, request);
   const actorIds = [approverId, recordedById, ...events.map(({ actorId }) => actorId)];
   const people = await loadDirectory(db, [userId, handoverUserId, ...actorIds]);
   const otherPartsOf = await loadOtherParts(db, [request]);

@@ -5,6 +5,7 @@ import { v7 as newId } from 'uuid';
 
 import { toFlag } from '../db/columns';
 import { inWindow, mapPage, toPage, windowOf, type PageQuery } from '../db/keyset';
+import { preparedFirst } from '../db/prepared';
 import type { Db, LeaveTypeRow } from '../db/tables';
 import { notFound, refuse } from '../refusal';
 import type { Locked } from '../writes/locks';
@@ -20,8 +21,12 @@ function toColumns({ name, deductsAnnual, active }: NewLeaveType) {
   return { name, deductsAnnual: toFlag(deductsAnnual), active: toFlag(active) };
 }
 
+const findRow = preparedFirst((db, p: { orgId: string; id: string }) =>
+  typesOf(db, p.orgId).where('id', '=', p.id),
+);
+
 export async function findLeaveType(db: Db, orgId: string, id: string) {
-  const row = await typesOf(db, orgId).where('id', '=', id).executeTakeFirst();
+  const row = await findRow(db, { orgId, id });
   return row && toLeaveType(row);
 }
 

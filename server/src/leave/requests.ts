@@ -7,7 +7,7 @@ import type { LeaveRequest, LeaveRequestPage } from '@employee-leave/core/schema
 import { expressionBuilder, sql, type SqlBool } from 'kysely';
 
 import { inWindow, mapPage, toPage, windowOf, type PageQuery, type PageWindow } from '../db/keyset';
-import { prepared } from '../db/prepared';
+import { isIn, prepared, preparedFirst } from '../db/prepared';
 import type { Db, LeaveRequestRow } from '../db/tables';
 import { notFound } from '../refusal';
 
@@ -70,13 +70,16 @@ export function toLeaveRequest(row: StoredRequest, viewerId: string): LeaveReque
   };
 }
 
-/** The request, and its owner for the caller's permission check. */
-export async function findRequest(db: Db, id: string) {
-  const row = await selectRequests(db)
+const findWithOwner = preparedFirst((db, p: { id: string }) =>
+  selectRequests(db)
     .innerJoin('users as u', 'u.id', 'r.userId')
     .select(['u.orgId', 'u.superiorId'])
-    .where('r.id', '=', id)
-    .executeTakeFirst();
+    .where('r.id', '=', p.id),
+);
+
+/** The request, and its owner for the caller's permission check. */
+export async function findRequest(db: Db, id: string) {
+  const row = await findWithOwner(db, { id });
   if (!row) return undefined;
   const { orgId, superiorId, ...request } = row;
   return { request, owner: { id: request.userId, orgId, superiorId } };
@@ -92,16 +95,18 @@ export async function findReadable(db: Db, viewer: Viewer, id: string): Promise<
   return readableBy(viewer, await findRequest(db, id));
 }
 
-/** Who decides the user's requests. Null if their superior is missing or deactivated. */
-export async function findSuperiorName(db: Db, userId: string): Promise<string | null> {
-  const superior = await db
+const findSuperior = preparedFirst((db, p: { userId: string }) =>
+  db
     .selectFrom('users as u')
     .innerJoin('users as s', 's.id', 'u.superiorId')
     .select('s.fullName')
-    .where('u.id', '=', userId)
-    .where('s.active', '=', 1)
-    .executeTakeFirst();
-  return superior?.fullName ?? null;
+    .where('u.id', '=', p.userId)
+    .where('s.active', '=', 1),
+);
+
+/** Who decides the user's requests. Null if their superior is missing or deactivated. */
+export async function findSuperiorName(db: Db, userId: string): Promise<string | null> {
+  return (await findSuperior(db, { userId }))?.fullName ?? null;
 }
 
 export type DatesAndYears = DateRange & { firstYear: number; lastYear: number };
@@ -115,19 +120,22 @@ export const touches = ({ startDate, endDate, firstYear, lastYear }: DatesAndYea
   sql<SqlBool>`r.year between ${firstYear} and ${lastYear}
     and r."endDate" >= ${startDate} and r."startDate" <= ${endDate}`;
 
+const findLive = prepared((db, p: DatesAndYears & { userIds: string[] }) =>
+  db
+    .selectFrom('leaveRequests as r')
+    .select(['userId', 'startDate', 'endDate', 'dayMarks', 'status', 'halfDay'])
+    .where(isIn(db, 'userId', p.userIds))
+    .where('status', 'in', liveLeaveStatuses)
+    .where(touches(p)),
+);
+
 /**
  * The stretches of these users' Pending and Approved leave that share a date with the range. A
  * request with dates given back from its middle is two stretches.
  */
 export async function findLiveLeave(db: Db, wanted: DateRange & { userIds: string[] }) {
   if (wanted.userIds.length === 0) return [];
-  const rows = await db
-    .selectFrom('leaveRequests as r')
-    .select(['userId', 'startDate', 'endDate', 'dayMarks', 'status', 'halfDay'])
-    .where('userId', 'in', wanted.userIds)
-    .where('status', 'in', liveLeaveStatuses)
-    .where(touches(withYears(wanted)))
-    .execute();
+  const rows = await findLive(db, { userIds: wanted.userIds, ...withYears(wanted) });
   return rows.flatMap(({ userId, status, halfDay, ...marked }) =>
     heldRanges(marked)
       .filter((range) => rangesOverlap(range, wanted))

@@ -11,12 +11,13 @@ import { hash } from 'node:crypto';
 import { v7 as newId } from 'uuid';
 
 import { toFlag, toWorkWeek } from '../db/columns';
+import { prepared } from '../db/prepared';
 import type { UserRow } from '../db/tables';
 import { holidayDates } from '../org/holidays';
 import { findUserRow, isActiveMember } from '../people/users';
 import { notFound, Refusal, refuse, refuseIf, valueOf } from '../refusal';
 import type { Locked } from '../writes/locks';
-import { wasSubmittedUnder } from '../writes/receipts';
+import { wasSubmittedUnder, type WriteId } from '../writes/receipts';
 import { orgToday, readLedger } from './balances';
 import { findLeaveType } from './leave-types';
 import { findLiveLeave, findSuperiorName, selectRequests, toLeaveRequest } from './requests';
@@ -28,13 +29,13 @@ function hashOf(input: NewLeaveRequest, recordedForId: string | undefined): stri
   return hash('sha256', JSON.stringify({ ...fields, userId: recordedForId }), 'base64url');
 }
 
+const findSentUnder = prepared((db, p: WriteId) =>
+  selectRequests(db).select('r.bodyHash').where(wasSubmittedUnder(p)).orderBy('r.year'),
+);
+
 /** What the caller has already stored under this key, as it is now. */
 async function findSentBefore({ db, actor }: Locked, key: string, bodyHash: string) {
-  const earlier = await selectRequests(db)
-    .select('r.bodyHash')
-    .where(wasSubmittedUnder({ ownerId: actor.id, key }))
-    .orderBy('r.year')
-    .execute();
+  const earlier = await findSentUnder(db, { ownerId: actor.id, key });
   if (earlier.some((request) => request.bodyHash !== bodyHash)) {
     refuse('duplicate', 'This request was already sent with other details. Check your history');
   }

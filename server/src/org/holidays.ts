@@ -5,25 +5,30 @@ import type { Holiday, NewHoliday } from '@employee-leave/core/schemas/org';
 import { v7 as newId } from 'uuid';
 
 import { inWindow, toPage, windowOf, type PageQuery } from '../db/keyset';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { notFound, refuse } from '../refusal';
 import type { Locked } from '../writes/locks';
 
 export type OrgDates = DateRange & { orgId: string };
 
-export const holidaysWithin = (db: Db, { orgId, startDate, endDate }: OrgDates) =>
+const holidaysWithin = (db: Db, { orgId, startDate, endDate }: OrgDates) =>
   db
     .selectFrom('holidays')
     .where('orgId', '=', orgId)
     .where('date', '>=', startDate)
     .where('date', '<=', endDate);
 
+export const findHolidays = prepared((db, p: OrgDates) =>
+  holidaysWithin(db, p).select(['date', 'name']),
+);
+
 export async function holidayDates(
   db: Db,
   orgId: string,
   { startDate, endDate }: DateRange,
 ): Promise<Set<CalendarDate>> {
-  const rows = await holidaysWithin(db, { orgId, startDate, endDate }).select('date').execute();
+  const rows = await findHolidays(db, { orgId, startDate, endDate });
   return new Set(rows.map(({ date }) => date));
 }
 

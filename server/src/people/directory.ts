@@ -26,7 +26,7 @@ export function toPerson(row: Pick<UserRow, (typeof personColumns)[number]>): Pe
   };
 }
 
-// Prepared, since every page of history and of the inbox runs it.
+// Prepared, since the inbox and a team's month run it.
 const findPeople = prepared((db, p: { ids: string[] }) =>
   db
     .selectFrom('users')

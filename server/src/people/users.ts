@@ -20,8 +20,7 @@ interface UserKey {
 const selectUser = (db: Db, { id, orgId }: UserKey) =>
   db.selectFrom('users').where('id', '=', id).where('orgId', '=', orgId);
 
-export const findUserRow = (db: Db, key: UserKey) =>
-  selectUser(db, key).selectAll().executeTakeFirst();
+export const findUserRow = preparedFirst((db, p: UserKey) => selectUser(db, p).selectAll());
 
 /** What the permission rules need to know of the person whose records are at stake. */
 export const findOwner = (db: Db, key: UserKey) =>

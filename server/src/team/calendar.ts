@@ -2,12 +2,9 @@ import type { CalendarDate } from '@employee-leave/core/calendar-date';
 import { datesIn } from '@employee-leave/core/leave/working-days';
 import type { TeamCalendar, TeamDay } from '@employee-leave/core/schemas/team';
 
-import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { holidaysWithin, type OrgDates } from '../org/holidays';
+import { findHolidays } from '../org/holidays';
 import { placesAway, walkLeave, type Selection } from './walk';
-
-const findHolidays = prepared((db, p: OrgDates) => holidaysWithin(db, p).select(['date', 'name']));
 
 /** One entry a date, however many people there are. Nobody has two requests on one date. */
 export async function countAway(

@@ -1,6 +1,7 @@
 import type { Role } from '@employee-leave/core/permissions';
 
 import { queueForLock } from '../db/lock-queue';
+import { preparedFirst } from '../db/prepared';
 import type { Db, OrganisationRow } from '../db/tables';
 import { refuse, unauthenticated } from '../refusal';
 import { instant, type Services } from '../services';
@@ -24,20 +25,26 @@ type Work<Answer> = (locked: Locked) => Promise<Answer>;
 
 type Rules<Answer> = Omit<RepeatRules<Answer>, 'issueAgain'> & { issueAgain?: Work<Answer> };
 
-async function lockOrganisation(db: Db, caller: Caller, clock: Services['clock']): Promise<Locked> {
-  // Updating a row locks it on both engines; SQLite has no FOR UPDATE.
-  const org = await db
+// Updating a row locks it on both engines; SQLite has no FOR UPDATE.
+const readAndLock = preparedFirst((db, p: { orgId: string }) =>
+  db
     .updateTable('organisations')
     .set((eb) => ({ createdAt: eb.ref('createdAt') }))
-    .where('id', '=', caller.orgId)
-    .returningAll()
-    .executeTakeFirst();
-  const actor = await db
+    .where('id', '=', p.orgId)
+    .returningAll(),
+);
+
+const findActor = preparedFirst((db, p: { id: string }) =>
+  db
     .selectFrom('users')
     .select(['id', 'orgId', 'role', 'superiorId'])
-    .where('id', '=', caller.id)
-    .where('active', '=', 1)
-    .executeTakeFirst();
+    .where('id', '=', p.id)
+    .where('active', '=', 1),
+);
+
+async function lockOrganisation(db: Db, caller: Caller, clock: Services['clock']): Promise<Locked> {
+  const org = await readAndLock(db, caller);
+  const actor = await findActor(db, caller);
   if (!org || !actor) unauthenticated();
   return { db, org, actor, now: instant(clock()) };
 }

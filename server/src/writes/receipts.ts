@@ -1,5 +1,6 @@
 import { expressionBuilder } from 'kysely';
 
+import { preparedFirst } from '../db/prepared';
 import type { Db, LeaveRequestRow, ReceiptRow } from '../db/tables';
 import { refuse } from '../refusal';
 
@@ -8,14 +9,9 @@ export type WriteId = Pick<ReceiptRow, 'ownerId' | 'key'>;
 
 type NewReceipt = WriteId & Pick<ReceiptRow, 'createdAt'> & Partial<ReceiptRow>;
 
-export function findReceipt(db: Db, { ownerId, key }: WriteId): Promise<ReceiptRow | undefined> {
-  return db
-    .selectFrom('receipts')
-    .selectAll()
-    .where('ownerId', '=', ownerId)
-    .where('key', '=', key)
-    .executeTakeFirst();
-}
+export const findReceipt = preparedFirst((db, p: WriteId) =>
+  db.selectFrom('receipts').selectAll().where('ownerId', '=', p.ownerId).where('key', '=', p.key),
+);
 
 /** Leave requests keep the key that they were submitted under, since such a key never expires. */
 export function wasSubmittedUnder({ ownerId, key }: WriteId) {
