@@ -35,10 +35,6 @@ export function wholeYear(year: number): DateRange {
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
-export function onwardsFrom(startDate: CalendarDate): DateRange {
-  return { startDate, endDate: '9999-12-31' };
-}
-
 export function rangesOverlap(a: DateRange, b: DateRange): boolean {
   return a.startDate <= b.endDate && b.startDate <= a.endDate;
 }

@@ -5,12 +5,11 @@ import { sql } from 'kysely';
 
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { touches, withYears, type DatesAndYears } from '../leave/requests';
 import type { Directory } from '../people/directory';
 
 // With the status as a parameter, SQLite would plan the query again on each call.
 const findWithStatus = (status: OverlapStatus) =>
-  prepared((db, p: DatesAndYears & { approverId: string }) =>
+  prepared((db, p: DateRange & { approverId: string }) =>
     db
       .selectFrom('users as u')
       .innerJoin('leaveRequests as r', 'r.userId', 'u.id')
@@ -18,7 +17,8 @@ const findWithStatus = (status: OverlapStatus) =>
       .where('u.superiorId', '=', p.approverId)
       .where('u.active', '=', 1)
       .where('status', '=', sql.lit(status))
-      .where(touches(p))
+      .where('endDate', '>=', p.startDate)
+      .where('startDate', '<=', p.endDate)
       .orderBy('startDate')
       .orderBy('r.id'),
   );
@@ -54,7 +54,7 @@ export async function loadOverlaps(
   subjects: Subject[],
 ): Promise<(subject: Subject) => OverlapRow[]> {
   const dates = enclosing(subjects.flatMap(({ ranges }) => ranges));
-  const rows = await findTeamLeave[status](db, { approverId, ...withYears(dates) });
+  const rows = await findTeamLeave[status](db, { ...dates, approverId });
   const teamLeave = rows.map((row) => ({ row, held: heldRanges(row) }));
   return ({ userId, ranges }) =>
     teamLeave

@@ -1,4 +1,3 @@
-import { onwardsFrom } from '@employee-leave/core/calendar-date';
 import { isDuringLeave } from '@employee-leave/core/guard/clash';
 import type { OrgClock } from '@employee-leave/core/guard/shift-plan';
 import type { AssignedShift, GuardShift } from '@employee-leave/core/schemas/guard';
@@ -8,10 +7,12 @@ import { sql } from 'kysely';
 import { engineOf } from '../db/engine';
 import { groupBy } from '../db/group-by';
 import type { Db } from '../db/tables';
-import { findLiveLeave, touches, withYears } from '../leave/requests';
+import { findLiveLeave } from '../leave/requests';
 import { loadDirectory } from '../people/directory';
 
 export type RosterScope = OrgClock & { orgId: string };
+
+const END_OF_TIME = '9999-12-31';
 
 const todayOf = ({ now, timeZone }: OrgClock) => wallTimeOf(now, timeZone).date;
 
@@ -22,7 +23,7 @@ export async function withGuards(
   shifts: GuardShift[],
 ): Promise<AssignedShift[]> {
   const userIds = [...new Set(shifts.map(({ userId }) => userId))];
-  const dates = onwardsFrom(todayOf(scope));
+  const dates = { startDate: todayOf(scope), endDate: END_OF_TIME };
   const leaveOf = groupBy(await findLiveLeave(db, { ...dates, userIds }), 'userId');
   const guards = await loadDirectory(db, userIds);
   const coverNeedOf = (shift: GuardShift): AssignedShift['needsCover'] => {
@@ -57,7 +58,7 @@ export function selectCoverCandidates(db: Db, scope: RosterScope) {
     .innerJoin('guardShifts as s', 's.userId', 'u.id')
     .select('s.id')
     .where('r.status', '=', 'Approved')
-    .where(touches(withYears(onwardsFrom(todayOf(scope)))))
+    .where('r.endDate', '>=', todayOf(scope))
     .where('s.endsAt', '>', plusDays(db, 'r.startDate', -1))
     .where('s.startsAt', '<', plusDays(db, 'r.endDate', 2));
   return ofDeactivated.unionAll(nearLeave);

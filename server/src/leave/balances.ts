@@ -41,7 +41,7 @@ interface TallyYears {
   lastYear: number;
 }
 
-// Both tallies are grouped in the order of the leaveByYear index, so no request is read.
+// Both tallies are grouped in the order of the leaveTallies index, so no request is read.
 const fullTallies = (db: Db, p: TallyYears) =>
   db
     .selectFrom('leaveRequests')

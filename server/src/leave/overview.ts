@@ -1,4 +1,4 @@
-import { onwardsFrom, type CalendarDate } from '@employee-leave/core/calendar-date';
+import type { CalendarDate } from '@employee-leave/core/calendar-date';
 import { heldRanges } from '@employee-leave/core/leave/day-marks';
 import { liveLeaveStatuses } from '@employee-leave/core/leave/status';
 import type { LeaveOverview, LeaveSummary } from '@employee-leave/core/schemas/leave';
@@ -13,8 +13,6 @@ import {
   findSuperiorName,
   selectRequests,
   toLeaveRequest,
-  touches,
-  withYears,
   type StoredRequest,
 } from './requests';
 
@@ -29,7 +27,7 @@ export async function readOverview(
   const own = selectRequests(db).where('r.userId', '=', userId);
   const unfinished = await own
     .where('r.status', 'in', liveLeaveStatuses)
-    .where(touches(withYears(onwardsFrom(today))))
+    .where('r.endDate', '>=', today)
     .execute();
   const comingUp = unfinished
     .flatMap((request) => {

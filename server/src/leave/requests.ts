@@ -1,10 +1,10 @@
-import { rangesOverlap, yearOf, type DateRange } from '@employee-leave/core/calendar-date';
+import { rangesOverlap, type DateRange } from '@employee-leave/core/calendar-date';
 import { givenBackRanges, heldRanges } from '@employee-leave/core/leave/day-marks';
 import { fromTenths } from '@employee-leave/core/leave/days';
 import { liveLeaveStatuses, type LeaveStatus } from '@employee-leave/core/leave/status';
 import { canReadRecordsOf, type Viewer } from '@employee-leave/core/permissions';
 import type { LeaveRequest, LeaveRequestPage } from '@employee-leave/core/schemas/leave';
-import { expressionBuilder, sql, type SqlBool } from 'kysely';
+import { expressionBuilder } from 'kysely';
 
 import { inWindow, mapPage, toPage, windowOf, type PageQuery, type PageWindow } from '../db/keyset';
 import { isIn, prepared, preparedFirst } from '../db/prepared';
@@ -109,24 +109,14 @@ export async function findSuperiorName(db: Db, userId: string): Promise<string |
   return (await findSuperior(db, { userId }))?.fullName ?? null;
 }
 
-export type DatesAndYears = DateRange & { firstYear: number; lastYear: number };
-
-export function withYears({ startDate, endDate }: DateRange): DatesAndYears {
-  return { startDate, endDate, firstYear: yearOf(startDate), lastYear: yearOf(endDate) };
-}
-
-/** A request `r` never leaves its year, so the years let the index skip all other history. */
-export const touches = ({ startDate, endDate, firstYear, lastYear }: DatesAndYears) =>
-  sql<SqlBool>`r.year between ${firstYear} and ${lastYear}
-    and r."endDate" >= ${startDate} and r."startDate" <= ${endDate}`;
-
-const findLive = prepared((db, p: DatesAndYears & { userIds: string[] }) =>
+const findLive = prepared((db, p: DateRange & { userIds: string[] }) =>
   db
-    .selectFrom('leaveRequests as r')
+    .selectFrom('leaveRequests')
     .select(['userId', 'startDate', 'endDate', 'dayMarks', 'status', 'halfDay'])
     .where(isIn(db, 'userId', p.userIds))
     .where('status', 'in', liveLeaveStatuses)
-    .where(touches(p)),
+    .where('endDate', '>=', p.startDate)
+    .where('startDate', '<=', p.endDate),
 );
 
 /**
@@ -135,7 +125,7 @@ const findLive = prepared((db, p: DatesAndYears & { userIds: string[] }) =>
  */
 export async function findLiveLeave(db: Db, wanted: DateRange & { userIds: string[] }) {
   if (wanted.userIds.length === 0) return [];
-  const rows = await findLive(db, { userIds: wanted.userIds, ...withYears(wanted) });
+  const rows = await findLive(db, wanted);
   return rows.flatMap(({ userId, status, halfDay, ...marked }) =>
     heldRanges(marked)
       .filter((range) => rangesOverlap(range, wanted))

@@ -1,6 +1,8 @@
 import {
   daysBetween,
   rangesOverlap,
+  wholeYear,
+  yearOf,
   type CalendarDate,
   type DateRange,
 } from '@employee-leave/core/calendar-date';
@@ -14,7 +16,6 @@ import { setImmediate as letOtherCallsRun } from 'node:timers/promises';
 import { groupBy } from '../db/group-by';
 import { isIn, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { touches, withYears, type DatesAndYears } from '../leave/requests';
 import { refuse } from '../refusal';
 
 const PEOPLE_AT_A_TIME = 50;
@@ -56,9 +57,9 @@ const findPeopleBy = (column: 'superiorId' | 'orgId') =>
 
 const findPeople = { team: findPeopleBy('superiorId'), org: findPeopleBy('orgId') };
 
-const findLeave = prepared((db, p: DatesAndYears & { userIds: string[] }) =>
+const findLeave = prepared((db, p: DateRange & { userIds: string[]; yearEnd: CalendarDate }) =>
   db
-    .selectFrom('leaveRequests as r')
+    .selectFrom('leaveRequests')
     .select([
       'id',
       'userId',
@@ -71,7 +72,10 @@ const findLeave = prepared((db, p: DatesAndYears & { userIds: string[] }) =>
     ])
     .where(isIn(db, 'userId', p.userIds))
     .where('status', 'in', liveLeaveStatuses)
-    .where(touches(p))
+    .where('startDate', '<=', p.endDate)
+    .where('endDate', '>=', p.startDate)
+    // A request never leaves its year, so later years need not be read.
+    .where('endDate', '<=', p.yearEnd)
     .orderBy('startDate')
     .orderBy('id'),
 );
@@ -91,12 +95,13 @@ export async function* walkLeave(
   from: NamePlace = { sortName: '', id: '' },
 ): AsyncGenerator<FoundLeave[]> {
   const belongTo = scope === 'org' ? viewer.orgId : viewer.id;
+  const yearEnd = wholeYear(yearOf(range.endDate)).endDate;
   const holdsADate = (row: LeaveRow) => heldRanges(row).some((held) => rangesOverlap(held, range));
   for (let next: NamePlace | undefined = from; next;) {
     const found = await findPeople[scope](db, { ...next, belongTo, department });
     const people = found.slice(0, PEOPLE_AT_A_TIME);
     const userIds = people.map(({ id }) => id);
-    const rows = await findLeave(db, { userIds, ...withYears(range) });
+    const rows = await findLeave(db, { ...range, userIds, yearEnd });
 
     const leaveOf = groupBy(rows.filter(holdsADate), 'userId');
     // Node 20 copies a row ten times faster when the spread comes last.

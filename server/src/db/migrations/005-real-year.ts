@@ -127,13 +127,15 @@ export async function realYear(db: Db, engine: Engine): Promise<void> {
 
   await markStoredRequests(db);
 
-  // Every index slows each write, so leaveByYear serves both the balances and the search by dates.
+  // A holiday can change a request of every person. So that it rewrites few pages, only the tallies
+  // hold what it changes.
   await run(`
     create index "leaveHistory" on "leaveRequests" ("userId", "submittedAt", id, status, year);
     create index "leaveWaiting" on "leaveRequests" ("userId", "submittedAt", id)
       where status = 'Pending';
-    create index "leaveByYear" on "leaveRequests"
-      ("userId", year, status, "deductsAnnual", tenths, "givenBack", "endDate", "startDate");
+    create index "leaveTallies" on "leaveRequests"
+      ("userId", year, status, "deductsAnnual", tenths, "givenBack");
+    create index "leaveDates" on "leaveRequests" ("userId", "endDate", "startDate", status);
     create index "leaveUnseen" on "leaveRequests" ("userId") where unseen = 1;
     create unique index "leaveRetries" on "leaveRequests"
       ("idempotencyKey", coalesce("recordedById", "userId"), year)
