@@ -17,8 +17,11 @@ export interface RunningServer {
 
 const stopWithParent = new URL('./stop-with-parent.js', import.meta.url).href;
 
+// As in the service file. Without it, a busy server passes 300 MB on Node 24 and later.
+const smallSpaceForNewObjects = '--max-semi-space-size=8';
+
 function spawnServer(cli: string, env: NodeJS.ProcessEnv) {
-  const server = spawnNode([`--import=${stopWithParent}`, cli, 'serve'], {
+  const server = spawnNode([smallSpaceForNewObjects, `--import=${stopWithParent}`, cli, 'serve'], {
     env,
     stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
   });
