@@ -35,6 +35,16 @@ export function wholeYear(year: number): DateRange {
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
+export function datesIn({ startDate, endDate }: DateRange): CalendarDate[] {
+  const dates = [];
+  for (let date = startDate; date <= endDate; date = addDays(date, 1)) dates.push(date);
+  return dates;
+}
+
+export function isWithin(date: CalendarDate, range: DateRange): boolean {
+  return range.startDate <= date && date <= range.endDate;
+}
+
 export function rangesOverlap(a: DateRange, b: DateRange): boolean {
   return a.startDate <= b.endDate && b.startDate <= a.endDate;
 }

@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type CalendarDate, type DateRange } from './calendar-date';
+import { addDays, isWithin, weekdayOf, type CalendarDate, type DateRange } from './calendar-date';
 
 const monthName = new Intl.DateTimeFormat('en-GB', {
   month: 'long',
@@ -30,12 +30,12 @@ export function formatDayInMonth(date: CalendarDate): string {
 
 /** The date's month in rows from Monday to Sunday, with null for the days of other months. */
 export function weeksOfMonth(date: CalendarDate): (CalendarDate | null)[][] {
-  const { startDate, endDate } = wholeMonth(date);
+  const month = wholeMonth(date);
   const weeks = [];
-  let monday = addDays(startDate, -((weekdayOf(startDate) + 6) % 7));
-  for (; monday <= endDate; monday = addDays(monday, 7)) {
+  let monday = addDays(month.startDate, -((weekdayOf(month.startDate) + 6) % 7));
+  for (; monday <= month.endDate; monday = addDays(monday, 7)) {
     const week = Array.from({ length: 7 }, (_, offset) => addDays(monday, offset));
-    weeks.push(week.map((day) => (day >= startDate && day <= endDate ? day : null)));
+    weeks.push(week.map((day) => (isWithin(day, month) ? day : null)));
   }
   return weeks;
 }

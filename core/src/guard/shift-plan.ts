@@ -1,4 +1,4 @@
-import { addDays, daysBetween, weekdayOf, type CalendarDate } from '../calendar-date';
+import { addDays, datesIn, daysBetween, weekdayOf, type CalendarDate } from '../calendar-date';
 import { formatDate } from '../format';
 import type { Outcome, Problem, ProblemCode } from '../problem';
 import { instantOf, wallTimeOf, type TimeSpan } from '../zoned-time';
@@ -27,11 +27,8 @@ export interface OrgClock {
 export const lastRepeatDate = (today: CalendarDate) => addDays(today, REPEAT_DAYS_AHEAD);
 
 export function repeatDates(from: CalendarDate, { weekdays, until }: Repeat): CalendarDate[] {
-  const dates = [];
-  for (let date = from; date <= until; date = addDays(date, 1)) {
-    if (weekdays.includes(weekdayOf(date))) dates.push(date);
-  }
-  return dates;
+  const dates = datesIn({ startDate: from, endDate: until });
+  return dates.filter((date) => weekdays.includes(weekdayOf(date)));
 }
 
 /** "8 Mar 2027, 9 Mar 2027", cut short after ten. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { datesIn } from '../calendar-date';
 import { anyCalendar, anyRange, holds } from '../testing/properties';
 import {
   chargedDates,
@@ -11,7 +12,7 @@ import {
   markDays,
 } from './day-marks';
 import { daysGivenBack, markGivenBack } from './give-back';
-import { countWorkingDays, datesIn } from './working-days';
+import { countWorkingDays } from './working-days';
 
 test('a range counts only the charged dates inside it', () => {
   const leave = { startDate: '2027-04-29', dayMarks: 'cc--cbc', halfDay: false };

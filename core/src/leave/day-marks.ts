@@ -1,5 +1,5 @@
-import { addDays, daysBetween, type CalendarDate, type DateRange } from '../calendar-date';
-import { costOf, datesIn, isWorkingDay, type WorkCalendar } from './working-days';
+import { addDays, datesIn, daysBetween, type CalendarDate, type DateRange } from '../calendar-date';
+import { costOf, isWorkingDay, type WorkCalendar } from './working-days';
 
 export const CHARGED = 'c';
 const FREE = '-';
@@ -22,10 +22,6 @@ export function markDays(range: DateRange, calendar: WorkCalendar, earlierMarks 
     return isWorkingDay(date, calendar) ? CHARGED : FREE;
   });
   return marks.join('');
-}
-
-export function isWithin(date: CalendarDate, range: DateRange): boolean {
-  return range.startDate <= date && date <= range.endDate;
 }
 
 /** The dates on which the person is away from work. */

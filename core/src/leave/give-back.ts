@@ -1,8 +1,8 @@
-import { addDays, type CalendarDate, type DateRange } from '../calendar-date';
+import { addDays, isWithin, type CalendarDate, type DateRange } from '../calendar-date';
 import { noteRequired } from '../decision';
 import { formatDateRange } from '../format';
 import type { Problem } from '../problem';
-import { CHARGED, GIVEN_BACK, givenBackRanges, isWithin, type MarkedLeave } from './day-marks';
+import { CHARGED, GIVEN_BACK, givenBackRanges, type MarkedLeave } from './day-marks';
 import { endBeforeStart } from './plan';
 import type { LeaveStatus } from './status';
 import { costOf } from './working-days';

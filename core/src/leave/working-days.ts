@@ -1,4 +1,4 @@
-import { addDays, weekdayOf, type CalendarDate, type DateRange } from '../calendar-date';
+import { addDays, datesIn, weekdayOf, type CalendarDate, type DateRange } from '../calendar-date';
 
 export interface WorkWeek {
   weekendDays: readonly number[];
@@ -19,12 +19,6 @@ export function workWeekOf(
   org: { weekendDays: readonly number[] },
 ): WorkWeek {
   return { weekendDays: user.weekendDays ?? org.weekendDays, worksHolidays: user.worksHolidays };
-}
-
-export function datesIn({ startDate, endDate }: DateRange): CalendarDate[] {
-  const dates = [];
-  for (let date = startDate; date <= endDate; date = addDays(date, 1)) dates.push(date);
-  return dates;
 }
 
 export function isWorkingDay(date: CalendarDate, calendar: WorkCalendar): boolean {

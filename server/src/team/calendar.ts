@@ -1,5 +1,4 @@
-import type { CalendarDate } from '@employee-leave/core/calendar-date';
-import { datesIn } from '@employee-leave/core/leave/working-days';
+import { datesIn, type CalendarDate } from '@employee-leave/core/calendar-date';
 import type { TeamCalendar, TeamDay } from '@employee-leave/core/schemas/team';
 
 import type { Db } from '../db/tables';

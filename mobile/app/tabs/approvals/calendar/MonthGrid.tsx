@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '@employee-leave/core/calendar-date';
+import { addDays, isWithin, type CalendarDate } from '@employee-leave/core/calendar-date';
 import { formatMonth, weeksOfMonth, wholeMonth } from '@employee-leave/core/calendar-month';
 import type { TeamDay } from '@employee-leave/core/schemas/team';
 import { View } from 'react-native';
@@ -46,9 +46,9 @@ export function MonthGrid({ chosen, days, onChoose }: Props) {
   const month = wholeMonth(chosen);
 
   function openMonthOf(date: CalendarDate) {
-    const { startDate, endDate } = wholeMonth(date);
+    const opened = wholeMonth(date);
     announce(formatMonth(date));
-    onChoose(today >= startDate && today <= endDate ? today : startDate);
+    onChoose(isWithin(today, opened) ? today : opened.startDate);
   }
 
   return (

@@ -1,6 +1,6 @@
-import { yearOf } from '@employee-leave/core/calendar-date';
+import { datesIn, yearOf } from '@employee-leave/core/calendar-date';
 import { formatDateRange, formatDays } from '@employee-leave/core/format';
-import { datesIn, type FreeDates } from '@employee-leave/core/leave/working-days';
+import type { FreeDates } from '@employee-leave/core/leave/working-days';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
