@@ -2,22 +2,11 @@ import { DAY_MS, type DateRange } from '@employee-leave/core/calendar-date';
 import { spansOverlap } from '@employee-leave/core/guard/clash';
 import { datesOfSpan, type TimeSpan } from '@employee-leave/core/zoned-time';
 
-import { isIn, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { selectShiftsNotOver } from '../guard/shifts';
+import { findShiftsDuring } from '../guard/shifts';
 import type { StoredRequest } from '../leave/requests';
 import { instant } from '../services';
 import { enclosing, shareADate } from './overlaps';
-
-const findShifts = prepared((db, p: TimeSpan & { userIds: string[] }) =>
-  selectShiftsNotOver(db, p.startsAt)
-    .clearSelect()
-    .select(['id', 'userId', 'startsAt', 'endsAt', 'post'])
-    .where(isIn(db, 'userId', p.userIds))
-    .where('startsAt', '<', p.endsAt)
-    .orderBy('userId')
-    .orderBy('endsAt'),
-);
 
 /** A span that holds these dates in every time zone. */
 function spanAround({ startDate, endDate }: DateRange): TimeSpan {
@@ -32,7 +21,7 @@ export async function loadShiftsDuringLeave(db: Db, requests: StoredRequest[], t
   const userIds = requests.map(({ userId }) => userId);
   const shifts =
     requests.length > 0
-      ? await findShifts(db, { ...spanAround(enclosing(requests)), userIds })
+      ? await findShiftsDuring(db, { ...spanAround(enclosing(requests)), userIds })
       : [];
   return (request: StoredRequest, held: DateRange[]) => {
     const own = shifts.filter(({ userId }) => userId === request.userId);

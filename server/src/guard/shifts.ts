@@ -3,6 +3,7 @@ import type { Page } from '@employee-leave/core/schemas/lists';
 import type { TimeSpan } from '@employee-leave/core/zoned-time';
 
 import { inWindow, mapPage, toPage, windowOf, type PageQuery } from '../db/keyset';
+import { isIn, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { loadInExchange } from './exchanges';
 
@@ -19,12 +20,13 @@ export const selectShiftsNotOver = (db: Db, now: string) =>
 export const findShift = (db: Db, { id, orgId }: { id: string; orgId: string }) =>
   selectShifts(db).where('id', '=', id).where('orgId', '=', orgId).executeTakeFirst();
 
-export const findShiftsDuring = (db: Db, span: TimeSpan & { userIds: string[] }) =>
-  selectShiftsNotOver(db, span.startsAt)
-    .where('userId', 'in', span.userIds)
-    .where('startsAt', '<', span.endsAt)
-    .orderBy('startsAt')
-    .execute();
+export const findShiftsDuring = prepared((db, p: TimeSpan & { userIds: string[] }) =>
+  selectShiftsNotOver(db, p.startsAt)
+    .where(isIn(db, 'userId', p.userIds))
+    .where('startsAt', '<', p.endsAt)
+    .orderBy('userId')
+    .orderBy('endsAt'),
+);
 
 /** One person's shifts never overlap, so the first to end is the first to start. */
 export const findNextShift = (db: Db, userId: string, now: string) =>

@@ -6,7 +6,7 @@ import { isIn, prepared } from '../db/prepared';
 import type { Db, UserRow } from '../db/tables';
 import { matching } from './search';
 
-const personColumns = [
+export const personColumns = [
   'id',
   'fullName',
   'employeeNo',

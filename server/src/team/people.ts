@@ -6,7 +6,7 @@ import type { Department, Report } from '@employee-leave/core/schemas/team';
 import { inWindow, mapPage, toPage, windowOf, type PageQuery } from '../db/keyset';
 import type { Db } from '../db/tables';
 import { loadBalances } from '../leave/balances';
-import { toPerson } from '../people/directory';
+import { personColumns, toPerson } from '../people/directory';
 import { matching } from '../people/search';
 
 /** The viewer's direct reports by name, deactivated ones included, with this year's balance. */
@@ -18,7 +18,7 @@ export async function listReports(
 ): Promise<Page<Report>> {
   const rows = await db
     .selectFrom('users')
-    .select(['id', 'fullName', 'employeeNo', 'department', 'position', 'photoId'])
+    .select(personColumns)
     .select(['sortName', 'active'])
     .where('superiorId', '=', viewer.id)
     .where(matching(query.q, { text: 'searchText' }))

@@ -20,7 +20,7 @@ export function writeRoutes(api: Api, { db, clock }: Services): void {
         receipt = await findReceipt(db, write);
         if (!receipt) return { saved: isStoredLeave };
       }
-      if (!receipt?.fingerprint) return { saved: false };
+      if (!receipt.fingerprint) return { saved: false };
       return { saved: true, answer: answerIn(receipt, viewer.token) };
     },
   );
