@@ -107,7 +107,6 @@ export async function recountAfterHolidayChange(
   const holidays = await holidayDates(locked.db, locked.org.id, wholeYear(year));
   const requests = await liveRequests(locked)
     .select(['r.weekendDays', 'r.worksHolidays'])
-    .where('r.year', '=', year)
     .where('r.endDate', '>=', holiday.date)
     .where('r.startDate', '<=', holiday.date)
     .execute();

@@ -1,8 +1,6 @@
 import {
   daysBetween,
   rangesOverlap,
-  wholeYear,
-  yearOf,
   type CalendarDate,
   type DateRange,
 } from '@employee-leave/core/calendar-date';
@@ -57,7 +55,7 @@ const findPeopleBy = (column: 'superiorId' | 'orgId') =>
 
 const findPeople = { team: findPeopleBy('superiorId'), org: findPeopleBy('orgId') };
 
-const findLeave = prepared((db, p: DateRange & { userIds: string[]; yearEnd: CalendarDate }) =>
+const findLeave = prepared((db, p: DateRange & { userIds: string[] }) =>
   db
     .selectFrom('leaveRequests')
     .select([
@@ -74,8 +72,6 @@ const findLeave = prepared((db, p: DateRange & { userIds: string[]; yearEnd: Cal
     .where('status', 'in', liveLeaveStatuses)
     .where('startDate', '<=', p.endDate)
     .where('endDate', '>=', p.startDate)
-    // A request never leaves its year, so later years need not be read.
-    .where('endDate', '<=', p.yearEnd)
     .orderBy('startDate')
     .orderBy('id'),
 );
@@ -95,13 +91,12 @@ export async function* walkLeave(
   from: NamePlace = { sortName: '', id: '' },
 ): AsyncGenerator<FoundLeave[]> {
   const belongTo = scope === 'org' ? viewer.orgId : viewer.id;
-  const yearEnd = wholeYear(yearOf(range.endDate)).endDate;
   const holdsADate = (row: LeaveRow) => heldRanges(row).some((held) => rangesOverlap(held, range));
   for (let next: NamePlace | undefined = from; next;) {
     const found = await findPeople[scope](db, { ...next, belongTo, department });
     const people = found.slice(0, PEOPLE_AT_A_TIME);
     const userIds = people.map(({ id }) => id);
-    const rows = await findLeave(db, { ...range, userIds, yearEnd });
+    const rows = await findLeave(db, { ...range, userIds });
 
     const leaveOf = groupBy(rows.filter(holdsADate), 'userId');
     // Node 20 copies a row ten times faster when the spread comes last.
