@@ -39,6 +39,10 @@ export const adminRoutes = {
     linking: { path: 'admin/carry-limits/:year', parse: { year: Number } },
     options: formOptions,
   },
+  OrganisationCalendar: {
+    screen: onDemand((screens) => screens.OrganisationCalendarScreen),
+    linking: 'admin/calendar',
+  },
   LeaveTypes: {
     screen: onDemand((screens) => screens.LeaveTypesScreen),
     linking: 'admin/leave-types',
