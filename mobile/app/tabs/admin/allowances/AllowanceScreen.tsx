@@ -12,12 +12,12 @@ import { TextField } from '@/components/form/TextField';
 import { Card } from '@/components/ui/Card';
 import { Panel } from '@/components/ui/Panel';
 import { PersonRow } from '@/components/ui/PersonRow';
-import { Text } from '@/components/ui/Text';
 import { useAllowance, useCarryLimit, useSetAllowance } from '@/hooks/api/allowances';
 import { useUser } from '@/hooks/api/users';
 import { useAccount } from '@/hooks/auth/account';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 
+import { DayFigure, dayUnit } from '../../leave/components/DayFigure';
 import { CurrentValues } from '../components/CurrentValues';
 import { DaysField } from '../components/DaysField';
 import { Warning } from '../components/Warning';
@@ -34,17 +34,11 @@ const titleOf = (year: number) => `Allowance for ${year}`;
 
 function Remaining({ days, allowance }: { days: number; allowance: LeaveAllowance }) {
   const { year, reserved } = allowance;
-  const tone = days < 0 ? 'red' : 'blue';
+  const pending = reserved > 0 ? `, ${formatDayCount(reserved)} reserved by pending requests` : '';
   return (
     <Panel tint="blue">
-      <View accessible className="items-center">
-        <Text size="display" weight="bold" tone={tone}>
-          {formatDayCount(days)}
-        </Text>
-        <Text size="small" tone={tone} className="text-center">
-          {`${Math.abs(days) === 1 ? 'day' : 'days'} remaining in ${year}`}
-          {reserved > 0 && `, ${formatDayCount(reserved)} reserved by pending requests`}
-        </Text>
+      <View className="flex-row">
+        <DayFigure days={days} caption={`${dayUnit(days)} remaining in ${year}${pending}`} />
       </View>
     </Panel>
   );
